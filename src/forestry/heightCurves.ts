@@ -1,0 +1,96 @@
+import { LIVE, type Stems } from './stems';
+import { BREAST_HEIGHT_M } from './tree';
+
+export const HEIGHTS_PER_CURVE = 10;
+const LOWEST_CURVE_VALUE = 0.1;
+/** Sums of ln(DBH) are taken around a typical value, which keeps their squares precise. */
+const TYPICAL_LOG_DBH = 3;
+/** Below this variance of ln(DBH) all the trees are the same size, and give no slope. */
+const LEAST_VARIANCE = 1e-12;
+
+/** H − 1.3 = a + b·ln(DBH), fitted on `count` measured heights. */
+export interface HeightCurve {
+  group: 'speciesInUnit' | 'species' | 'unit' | 'project';
+  a: number;
+  b: number;
+  count: number;
+}
+
+/** The curve's metres above breast height. */
+export function curveValue(curve: HeightCurve, dbhCm: number): number {
+  const value = curve.a + curve.b * Math.log(dbhCm);
+  return value > LOWEST_CURVE_VALUE ? value : LOWEST_CURVE_VALUE;
+}
+
+class LeastSquares {
+  private count = 0;
+  private x = 0;
+  private y = 0;
+  private xx = 0;
+  private xy = 0;
+  private fitted: HeightCurve | null | undefined;
+
+  add(x: number, y: number): void {
+    this.count += 1;
+    this.x += x;
+    this.y += y;
+    this.xx += x * x;
+    this.xy += x * y;
+  }
+
+  merge(other: LeastSquares): void {
+    this.count += other.count;
+    this.x += other.x;
+    this.y += other.y;
+    this.xx += other.xx;
+    this.xy += other.xy;
+  }
+
+  curve(group: HeightCurve['group']): HeightCurve | null {
+    if (this.fitted !== undefined) return this.fitted;
+    const { count, x, y } = this;
+    const spread = this.xx - (x * x) / count;
+    const b = (this.xy - (x * y) / count) / spread;
+    const a = y / count - b * (x / count + TYPICAL_LOG_DBH);
+    // Equal heights have a slope of zero, which the sums give only to within rounding.
+    const usable = count >= HEIGHTS_PER_CURVE && spread > LEAST_VARIANCE * count && b > 1e-9;
+    this.fitted = usable ? { group, a, b, count } : null;
+    return this.fitted;
+  }
+}
+
+export interface HeightCurves {
+  /** The curve for a species in a unit, both by index. */
+  find: (unit: number, species: number) => HeightCurve | null;
+  project: HeightCurve | null;
+}
+
+export function fitHeightCurves(stems: Stems): HeightCurves {
+  const { count, status, unit, species, dbhCm, measuredM } = stems;
+  const cells: LeastSquares[][] = [];
+  for (let i = 0; i < count; i++) {
+    if (measuredM[i] === 0 || status[i] !== LIVE) continue;
+    const cell = ((cells[unit[i]!] ??= [])[species[i]!] ??= new LeastSquares());
+    cell.add(Math.log(dbhCm[i]!) - TYPICAL_LOG_DBH, measuredM[i]! - BREAST_HEIGHT_M);
+  }
+
+  const bySpecies: LeastSquares[] = [];
+  const byUnit: LeastSquares[] = [];
+  const all = new LeastSquares();
+  cells.forEach((row, u) =>
+    row.forEach((cell, s) => {
+      (bySpecies[s] ??= new LeastSquares()).merge(cell);
+      (byUnit[u] ??= new LeastSquares()).merge(cell);
+      all.merge(cell);
+    }),
+  );
+
+  const project = all.curve('project');
+  const chosen: (HeightCurve | null)[][] = [];
+  const choose: HeightCurves['find'] = (u, s) =>
+    cells[u]?.[s]?.curve('speciesInUnit') ??
+    bySpecies[s]?.curve('species') ??
+    byUnit[u]?.curve('unit') ??
+    project;
+  return { project, find: (u, s) => ((chosen[u] ??= [])[s] ??= choose(u, s)) };
+}

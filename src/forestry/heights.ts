@@ -1,0 +1,63 @@
+import { LIMITS } from '@/model/limits';
+
+import { curveValue, type HeightCurves } from './heightCurves';
+import { LIVE, type Inventory, type Stems } from './stems';
+import { BREAST_HEIGHT_M } from './tree';
+
+const HEIGHTS_PER_PLOT_RATIO = 3;
+const PLOT_RATIO = { min: 0.5, max: 2 };
+
+/** How much taller than their curves each plot's measured trees are; 1 where too few tell. */
+function plotRatios(stems: Stems, curves: HeightCurves): Float64Array {
+  const { count, status, unit, species, place, placeCount, dbhCm, measuredM } = stems;
+  const heights = new Int32Array(placeCount);
+  const measured = new Float64Array(placeCount);
+  const expected = new Float64Array(placeCount);
+  for (let i = 0; i < count; i++) {
+    if (measuredM[i] === 0 || status[i] !== LIVE) continue;
+    const curve = curves.find(unit[i]!, species[i]!);
+    if (!curve) continue;
+    const dbh = dbhCm[i]!;
+    const plot = place[i]!;
+    heights[plot]! += 1;
+    measured[plot]! += dbh * dbh * (measuredM[i]! - BREAST_HEIGHT_M);
+    expected[plot]! += dbh * dbh * curveValue(curve, dbh);
+  }
+  return measured.map((sum, plot) =>
+    heights[plot]! < HEIGHTS_PER_PLOT_RATIO
+      ? 1
+      : Math.min(PLOT_RATIO.max, Math.max(PLOT_RATIO.min, sum / expected[plot]!)),
+  );
+}
+
+function highestTaperPoints({ taperPoints }: Inventory): Map<string, number> {
+  const highest = new Map<string, number>();
+  for (const { treeId, heightM } of taperPoints) {
+    highest.set(treeId, Math.max(heightM, highest.get(treeId) ?? 0));
+  }
+  return highest;
+}
+
+/** Every tree's height: measured, else for a live tree estimated, else zero where no curve exists. */
+export function fillHeights(inventory: Inventory, stems: Stems, curves: HeightCurves): Float64Array {
+  const { count, status, unit, species, place, dbhCm } = stems;
+  const heights = stems.measuredM.slice();
+  if (!heights.includes(0)) return heights;
+
+  const { trees } = inventory;
+  const ratios = inventory.project.method === 'plots' ? plotRatios(stems, curves) : null;
+  const tapered = inventory.taperPoints.length > 0 ? highestTaperPoints(inventory) : null;
+  const tallest = LIMITS.heightM.max;
+  for (let i = 0; i < count; i++) {
+    if (heights[i] !== 0 || status[i] !== LIVE) continue;
+    const curve = curves.find(unit[i]!, species[i]!);
+    if (!curve) continue;
+    const tree = trees[i]!;
+    let height = BREAST_HEIGHT_M + curveValue(curve, dbhCm[i]!) * (ratios ? ratios[place[i]!]! : 1);
+    if (height > tallest) height = tallest;
+    if (tree.merchHeightM !== null) height = Math.max(height, tree.merchHeightM);
+    if (tapered) height = Math.max(height, tapered.get(tree.id) ?? 0);
+    heights[i] = height;
+  }
+  return heights;
+}

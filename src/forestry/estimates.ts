@@ -72,6 +72,11 @@ export function scaleEstimate({ areaHa, perHa, total, sd, error }: Estimate, by:
     perHa: perHa * by,
     total: total * by,
     sd: sd === null ? null : sd * by,
-    error: error && { ...error, se: error.se * by, perHa: error.perHa * by, total: error.total * by },
+    error: error && {
+      ...error,
+      se: error.se * by,
+      perHa: error.perHa * by,
+      total: error.total * by,
+    },
   };
 }

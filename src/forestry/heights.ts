@@ -39,7 +39,11 @@ function highestTaperPoints({ taperPoints }: Inventory): Map<string, number> {
 }
 
 /** Every tree's height: measured, else for a live tree estimated, else zero where no curve exists. */
-export function fillHeights(inventory: Inventory, stems: Stems, curves: HeightCurves): Float64Array {
+export function fillHeights(
+  inventory: Inventory,
+  stems: Stems,
+  curves: HeightCurves,
+): Float64Array {
   const { count, status, unit, species, place, dbhCm } = stems;
   const heights = stems.measuredM.slice();
   if (!heights.includes(0)) return heights;

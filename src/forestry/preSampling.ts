@@ -76,7 +76,10 @@ export function preSampling(results: Results): PreSampling {
 
 function shareAmongStrata({ units }: Results, count: number): StratumShare[] {
   const strata = units.filter(({ areaHa }) => areaHa > 0);
-  const shares = sharePlots(count, strata.map(({ areaHa }) => areaHa));
+  const shares = sharePlots(
+    count,
+    strata.map(({ areaHa }) => areaHa),
+  );
   return strata.map(({ unit, areaHa, summary }, index) => {
     const required = shares[index]!;
     const measured = summary?.plotCount ?? 0;

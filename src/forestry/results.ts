@@ -50,7 +50,10 @@ export function computeResults<Data extends Inventory>(inventory: Data): Results
   };
 }
 
-function tallyPlaces({ count, place, placeCount }: Stems, add: ReturnType<typeof treeAdder>): Tally[] {
+function tallyPlaces(
+  { count, place, placeCount }: Stems,
+  add: ReturnType<typeof treeAdder>,
+): Tally[] {
   const tallies = Array.from({ length: placeCount }, emptyTally);
   for (let i = 0; i < count; i++) add(tallies[place[i]!]!, i, 1);
   return tallies;

@@ -1,5 +1,12 @@
 import { DRAFT, LIVE, type Inventory, type Stems } from './stems';
-import { basalArea, biomassPerVolume, formFactorFor, stemVolume, stockOf, type Stock } from './tree';
+import {
+  basalArea,
+  biomassPerVolume,
+  formFactorFor,
+  stemVolume,
+  stockOf,
+  type Stock,
+} from './tree';
 
 /** Plain sums over the trees of one plot or cutting unit. */
 export interface Tally {

@@ -56,7 +56,8 @@ export function treeResultAt(results: Results, index: number): TreeResult {
   };
 }
 
-export type Attention = 'needsHeight' | 'draft' | 'halfTyped';
+export const ATTENTION_KINDS = ['draft', 'halfTyped', 'needsHeight'] as const;
+export type Attention = (typeof ATTENTION_KINDS)[number];
 
 /** The indexes of the trees that someone should go back to, by reason. */
 export function treesNeedingAttention(results: Results): Record<Attention, number[]> {

@@ -38,10 +38,7 @@ export type AreaProblem =
   | { reason: 'plotsExceedUnit'; unit: string; plotsHa: number; unitHa: number };
 
 /** The first reason why these areas cannot describe a real forest, or null. */
-export function findAreaProblem(
-  projectHa: number,
-  units: readonly UnitLoad[],
-): AreaProblem | null {
+export function findAreaProblem(projectHa: number, units: readonly UnitLoad[]): AreaProblem | null {
   const unitsHa = assignedArea(units);
   if (unitsHa > projectHa * (1 + TOLERANCE)) {
     return { reason: 'unitsExceedProject', unitsHa, projectHa };

@@ -5,7 +5,13 @@ import type { Tree, TreePlace } from './tree';
 /** A tree before anything has been measured on it. */
 export function blankTree(
   { projectId, unitId, plotId }: TreePlace,
-  { id, number, stem, speciesId, updatedAt }: Pick<Tree, 'id' | 'number' | 'stem' | 'speciesId' | 'updatedAt'>,
+  {
+    id,
+    number,
+    stem,
+    speciesId,
+    updatedAt,
+  }: Pick<Tree, 'id' | 'number' | 'stem' | 'speciesId' | 'updatedAt'>,
 ): Tree {
   return {
     id,

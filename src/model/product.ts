@@ -14,3 +14,11 @@ export const productSchema = v.object({
   priority: orderField,
 });
 export type Product = v.InferOutput<typeof productSchema>;
+
+/** What a new install has, named in the user's language. */
+export const starterProducts = (
+  names: Record<'sawlog' | 'pulpwood', string>,
+): Omit<Product, 'id'>[] => [
+  { name: names.sawlog, minSmallEndCm: 20, lengthsM: [4], priority: 0 },
+  { name: names.pulpwood, minSmallEndCm: 8, lengthsM: [2.4], priority: 1 },
+];

@@ -53,7 +53,10 @@ export const PROJECT_DEFAULTS: Omit<ProjectSettings, 'name' | 'areaHa'> = {
 };
 
 /** The form factor offered for each kind of height. */
-export const OFFERED_FORM_FACTOR = { total: PROJECT_DEFAULTS.formFactor, merchantable: 0.7 } as const;
+export const OFFERED_FORM_FACTOR = {
+  total: PROJECT_DEFAULTS.formFactor,
+  merchantable: 0.7,
+} as const;
 
 export const unitSchema = v.object({
   id: idField,

@@ -9,7 +9,16 @@ const originSchema = v.object({
    * `species` to `overall`: the taxon that the catalog's figure describes. `default`: the app's
    * value for unknown trees. `user`: typed for an own species. `project`: overridden in one project.
    */
-  level: v.picklist(['species', 'genus', 'family', 'group', 'overall', 'default', 'user', 'project']),
+  level: v.picklist([
+    'species',
+    'genus',
+    'family',
+    'group',
+    'overall',
+    'default',
+    'user',
+    'project',
+  ]),
   /** Keys of the citations behind the figure. */
   sources: v.pipe(v.array(labelField), v.maxLength(20)),
   sampleSize: v.nullable(orderField),

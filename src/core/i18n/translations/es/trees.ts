@@ -1,0 +1,37 @@
+import type { Dictionary } from '../en';
+
+export const trees: Dictionary['trees'] = {
+  nextTree: 'Siguiente árbol',
+  addStem: 'Añadir fuste',
+  earlierTree: 'Árbol anterior',
+  laterTree: 'Árbol posterior',
+  findSpecies: 'Buscar una especie',
+  numberPad: 'Teclado numérico',
+  decimalKey: 'Separador decimal',
+  eraseKey: 'Borrar',
+  goTo: (field) => `Ir a ${field}`,
+  qualityShort: (grade) => `C${grade}`,
+  stillStored: (value) => `Guardado: ${value}`,
+  aboveHeight: (height) => `No puede superar la altura total, ${height}.`,
+  belowMerchHeight: (height) => `No puede ser menor que la altura comercial, ${height}.`,
+  belowTaperPoint: (height) =>
+    `No puede ser menor que el punto de ahusamiento más alto, ${height}.`,
+  numberTaken: (number) => `Aquí ya hay un árbol ${number}.`,
+  notSaved: (reason) => `No se guardó. ${reason}`,
+  slenderness: {
+    short: 'Muy bajo para su diámetro. Revise ambos.',
+    tall: 'Muy alto para su diámetro. Revise ambos.',
+  },
+  checkHeight: 'Revisar altura',
+  halfTyped: 'A medio escribir',
+  estimated: (height) => `${height} (est.)`,
+  heightOptional: 'La altura en blanco se estimará.',
+  heightLeftBlank: 'Altura por estimar',
+  deadNote: 'Cuenta como muerto y en nada más.',
+  extrasLater: 'Podrá añadir ahusamiento y fotos cuando el árbol tenga una medida.',
+  carbonTitle: 'Biomasa y carbono',
+  coefficientsTitle: 'Coeficientes usados',
+  delete: 'Eliminar árbol',
+  deleted: 'Árbol eliminado',
+  deleteMessage: 'También se eliminan sus puntos de ahusamiento y fotos.',
+};

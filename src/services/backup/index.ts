@@ -1,0 +1,3 @@
+import type { BackupServices } from './types';
+
+export const backupServices: BackupServices = {};

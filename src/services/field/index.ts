@@ -1,0 +1,3 @@
+import type { FieldServices } from './types';
+
+export const fieldServices: FieldServices = {};

@@ -1,0 +1,14 @@
+export type FieldServices = object;
+/** The photo files on this device. Paths are relative, since iOS can move the app's folder. */
+export interface PhotoFiles {
+  /** Stores a JPEG byte for byte. */
+  write: (path: string, jpeg: Uint8Array) => Promise<void>;
+  /** Null when there is no such file. */
+  read: (path: string) => Promise<Uint8Array | null>;
+  /** Removes the file and its thumbnail. A missing file is no error. */
+  remove: (path: string) => Promise<void>;
+  /** An address that an image view can show, or null. A missing thumbnail is made on demand. */
+  uri: (path: string, size: 'full' | 'thumbnail') => Promise<string | null>;
+  /** The photo as a JPEG data URI at most `maxPx` on its longer side, or null. */
+  inline: (path: string, maxPx: number) => Promise<string | null>;
+}

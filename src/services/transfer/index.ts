@@ -1,0 +1,3 @@
+import type { TransferServices } from './types';
+
+export const transferServices: TransferServices = {};

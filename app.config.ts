@@ -1,0 +1,70 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const IDENTIFIER = 'app.stemtally.field';
+const GREEN = '#1D4433';
+
+/** Without a key, Android builds draw the map on a plain grid. */
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const config: ExpoConfig = {
+  name: 'Stemtally',
+  slug: 'stemtally',
+  scheme: 'stemtally',
+  version,
+  icon: './assets/icon.png',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true },
+  android: {
+    package: IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark-light.png',
+      monochromeImage: './assets/mark-light.png',
+      backgroundColor: GREEN,
+    },
+    // With it on, the back gesture can close the app in place of the screen.
+    predictiveBackGestureEnabled: false,
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-font',
+    'expo-web-browser',
+    ['expo-localization', { supportedLocales: ['en', 'es', 'pt'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark-green.png',
+        imageWidth: 240,
+        backgroundColor: '#F5F2E9',
+        dark: { image: './assets/mark-light.png', backgroundColor: '#141612' },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Stemtally uses the camera to photograph plots, trees and field points.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Stemtally uses your location to place plots, trees and photos on the map.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+  ],
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,3 @@
+import { startExpo } from '../scripts/build/expo';
+
+startExpo(['start']).on('exit', (code) => process.exit(code ?? 0));

@@ -1,0 +1,3 @@
+export const keepsFocus = { onMouseDown: (event: Event): void => event.preventDefault() };
+
+export const leftForAnotherWindow = (): boolean => !document.hasFocus();

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SingleTabGate(props: { children: ReactNode }): ReactNode {
+  return props.children;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TreePosition(_props: { treeId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { StoredProject } from '@/db/projects';
+
+export function ProjectFileCard(_props: { project: StoredProject }): ReactNode {
+  return null;
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { PickerField } from '@/components/fields/PickerField';
+import { Loaded } from '@/components/Loaded';
+import { Body } from '@/components/Screen';
+import type { Basis } from '@/core/i18n/figures';
+import { useLocale } from '@/core/i18n/useLocale';
+import { selectUnits, type Results } from '@/forestry/results';
+import { useResults } from '@/workflows/results';
+
+import { Headline, MeasureTable, StandFacts } from './Overview';
+import { PlotTable, UnitTable } from './PlaceTables';
+import { AttentionNotices, CoverageNotices } from './ResultNotices';
+import { DiameterSection, QualityTable, SpeciesTable } from './StandTables';
+
+interface ResultsPageProps {
+  projectId: string;
+  /** Volume by product, for the units on show. */
+  products: (results: Results) => ReactNode;
+}
+
+export function ResultsPage({ projectId, products }: ResultsPageProps): ReactElement {
+  const query = useResults(projectId);
+  return (
+    <Loaded query={query}>
+      {(results) => <ResultsBody whole={results} products={products} />}
+    </Loaded>
+  );
+}
+
+function ResultsBody({
+  whole,
+  products,
+}: { whole: Results } & Pick<ResultsPageProps, 'products'>): ReactElement {
+  const { t, format } = useLocale();
+  const [chosenId, setChosenId] = useState('');
+  const [basis, setBasis] = useState<Basis>('perHa');
+  const measured = whole.units.filter(({ summary }) => summary).map(({ unit }) => unit);
+  const unitId = measured.find(({ id }) => id === chosenId)?.id ?? '';
+  const results = unitId === '' ? whole : selectUnits(whole, [unitId]);
+  const { overall } = results;
+  const { project } = whole.inventory;
+
+  if (!overall) {
+    return (
+      <EmptyState
+        drawing="chart"
+        title={t.results.emptyTitle}
+        text={t.results.emptyText[project.method]}
+      >
+        <AttentionNotices results={results} />
+      </EmptyState>
+    );
+  }
+  return (
+    <Body wide>
+      {measured.length > 1 && (
+        <PickerField
+          hideLabel
+          label={t.results.scope}
+          options={[
+            { value: '', label: t.results.wholeProject },
+            ...measured.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={unitId}
+          onChange={setChosenId}
+        />
+      )}
+      <AttentionNotices results={results} />
+      <Headline summary={overall} project={project} />
+      <CoverageNotices results={results} whole={unitId === ''} />
+      <MeasureTable summary={overall} project={project} />
+      <StandFacts summary={overall} project={project} />
+      {products(results)}
+      <ChoiceField
+        label={t.results.basis}
+        options={[
+          { value: 'perHa', label: t.terms.perArea[format.system] },
+          { value: 'total', label: t.terms.total },
+        ]}
+        value={basis}
+        onChange={setBasis}
+      />
+      {results.units.length > 1 && <UnitTable results={results} basis={basis} />}
+      {overall.liveStems > 0 && (
+        <>
+          <DiameterSection results={results} basis={basis} />
+          <SpeciesTable results={results} basis={basis} />
+          <QualityTable results={results} basis={basis} />
+        </>
+      )}
+      {project.method === 'plots' && <PlotTable results={results} />}
+    </Body>
+  );
+}

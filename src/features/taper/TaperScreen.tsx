@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { LoadedScreen } from '@/components/Loaded';
+import { Body, Screen } from '@/components/Screen';
+import { dotted, treeName } from '@/core/i18n/names';
+import { useLocale } from '@/core/i18n/useLocale';
+import { treeFields } from '@/workflows/trees/treeFields';
+import { useStored } from '@/workflows/useDatabase';
+
+import { PointTable } from './PointTable';
+import { readStem } from './readStem';
+import { StemLogs } from './StemLogs';
+
+export function TaperScreen({ treeId }: { treeId: string }): ReactElement {
+  const locale = useLocale();
+  const query = useStored(['stem', treeId], (sql) => readStem(sql, treeId));
+  return (
+    <LoadedScreen query={query}>
+      {(stem) => {
+        const { tree, project, points } = stem;
+        const { written } = treeFields(project, locale);
+        const subtitle = dotted(
+          treeName(tree, locale.t),
+          written(tree, 'dbhCm'),
+          written(tree, 'heightM'),
+        );
+        return (
+          <Screen title={locale.t.taper.title} subtitle={subtitle} back={`/tree/${treeId}`}>
+            <Body>
+              <PointTable tree={tree} points={points} />
+              <StemLogs {...stem} />
+            </Body>
+          </Screen>
+        );
+      }}
+    </LoadedScreen>
+  );
+}

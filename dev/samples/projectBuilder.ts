@@ -19,7 +19,14 @@ export class ProjectBuilder {
     this.newId = newId;
     const times = { createdAt: RECORDED_AT, updatedAt: RECORDED_AT };
     this.data = {
-      project: { id: newId(), name: 'Test A', areaHa: 10, ...PROJECT_DEFAULTS, ...times, ...settings },
+      project: {
+        id: newId(),
+        name: 'Test A',
+        areaHa: 10,
+        ...PROJECT_DEFAULTS,
+        ...times,
+        ...settings,
+      },
       units: [],
       plots: [],
       trees: [],

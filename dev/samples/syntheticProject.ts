@@ -44,7 +44,9 @@ export function syntheticProject(size: Size): ProjectData {
   const strata = Array.from({ length: units }, () => builder.unit({ areaHa: unitHa }));
   const places =
     plots > 0
-      ? Array.from({ length: plots }, (_, i) => builder.plot(strata[Math.floor((i * units) / plots)]!))
+      ? Array.from({ length: plots }, (_, i) =>
+          builder.plot(strata[Math.floor((i * units) / plots)]!),
+        )
       : strata;
 
   for (let i = 0; i < trees; i++) {

@@ -17,7 +17,10 @@ export function loadInventoryCase(folder: string, method: Project['method']): Pr
   const areaHa = sumOf(unitRows, (row) => Number(row.area_ha));
   const builder = new ProjectBuilder({ name: basename(folder), method, areaHa });
   const units = new Map<string | undefined, Unit>(
-    unitRows.map((row) => [row.unit, builder.unit({ name: row.unit, areaHa: Number(row.area_ha) })]),
+    unitRows.map((row) => [
+      row.unit,
+      builder.unit({ name: row.unit, areaHa: Number(row.area_ha) }),
+    ]),
   );
 
   const plots = new Map<string, Plot>();

@@ -41,7 +41,8 @@ const outcomes = readdirSync(cases, { withFileTypes: true })
   .filter((entry) => !entry.isFile())
   .map(({ name }) => check(name, () => compareCase(join(cases, name))));
 const table = join(folder, 'required-plots.csv');
-if (existsSync(table)) outcomes.push(check('required-plots.csv', () => compareRequiredPlots(table)));
+if (existsSync(table))
+  outcomes.push(check('required-plots.csv', () => compareRequiredPlots(table)));
 
 const failed = outcomes.filter((passed) => !passed).length;
 console.log(`reference: ${outcomes.length - failed} passed, ${failed} failed`);

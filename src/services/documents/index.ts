@@ -1,3 +1,4 @@
+import { outbox } from './outbox';
 import type { DocumentServices } from './types';
 
-export const documentServices: DocumentServices = {};
+export const documentServices: DocumentServices = { outbox };

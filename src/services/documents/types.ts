@@ -1,4 +1,3 @@
-export type DocumentServices = object;
 /** A file on its way out of the app, written piece by piece so that it need not fit in memory. */
 export interface OutgoingFile {
   append: (bytes: Uint8Array) => Promise<void>;
@@ -9,4 +8,8 @@ export interface OutgoingFile {
 
 export interface Outbox {
   create: (fileName: string, mimeType: string) => Promise<OutgoingFile>;
+}
+
+export interface DocumentServices {
+  outbox: Outbox;
 }

@@ -5,6 +5,7 @@ const shared = {
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   roots: ['<rootDir>/test'],
+  transform: { '\\.mjs$': 'babel-jest' },
 };
 
 module.exports = {
@@ -15,6 +16,7 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['**/*.test.ts'],
       transformIgnorePatterns: [
         '/node_modules/(?!(d3-|internmap|supercluster|kdbush|expo/virtual))',

@@ -1,4 +1,4 @@
-import { LIVE, type Stems } from './stems';
+import type { Stems } from './stems';
 import { BREAST_HEIGHT_M } from './tree';
 
 export const HEIGHTS_PER_CURVE = 10;
@@ -66,10 +66,10 @@ export interface HeightCurves {
 }
 
 export function fitHeightCurves(stems: Stems): HeightCurves {
-  const { count, status, unit, species, dbhCm, measuredM } = stems;
+  const { withHeight, unit, species, dbhCm, measuredM } = stems;
   const cells: LeastSquares[][] = [];
-  for (let i = 0; i < count; i++) {
-    if (measuredM[i] === 0 || status[i] !== LIVE) continue;
+  for (let k = 0, count = withHeight.length; k < count; k++) {
+    const i = withHeight[k]!;
     const cell = ((cells[unit[i]!] ??= [])[species[i]!] ??= new LeastSquares());
     cell.add(Math.log(dbhCm[i]!) - TYPICAL_LOG_DBH, measuredM[i]! - BREAST_HEIGHT_M);
   }

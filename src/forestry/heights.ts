@@ -1,7 +1,7 @@
 import { LIMITS } from '@/model/limits';
 
 import { curveValue, type HeightCurves } from './heightCurves';
-import { LIVE, type Inventory, type Stems } from './stems';
+import type { Inventory, Stems } from './stems';
 import { BREAST_HEIGHT_M } from './tree';
 
 const HEIGHTS_PER_PLOT_RATIO = 3;
@@ -9,12 +9,12 @@ const PLOT_RATIO = { min: 0.5, max: 2 };
 
 /** How much taller than their curves each plot's measured trees are; 1 where too few tell. */
 function plotRatios(stems: Stems, curves: HeightCurves): Float64Array {
-  const { count, status, unit, species, place, placeCount, dbhCm, measuredM } = stems;
+  const { withHeight, unit, species, place, placeCount, dbhCm, measuredM } = stems;
   const heights = new Int32Array(placeCount);
   const measured = new Float64Array(placeCount);
   const expected = new Float64Array(placeCount);
-  for (let i = 0; i < count; i++) {
-    if (measuredM[i] === 0 || status[i] !== LIVE) continue;
+  for (let k = 0, count = withHeight.length; k < count; k++) {
+    const i = withHeight[k]!;
     const curve = curves.find(unit[i]!, species[i]!);
     if (!curve) continue;
     const dbh = dbhCm[i]!;
@@ -44,23 +44,23 @@ export function fillHeights(
   stems: Stems,
   curves: HeightCurves,
 ): Float64Array {
-  const { count, status, unit, species, place, dbhCm } = stems;
+  const { withoutHeight, unit, species, place, dbhCm, merchM } = stems;
   const heights = stems.measuredM.slice();
-  if (!heights.includes(0)) return heights;
+  if (withoutHeight.length === 0) return heights;
 
   const { trees } = inventory;
+  const { find } = curves;
   const ratios = inventory.project.method === 'plots' ? plotRatios(stems, curves) : null;
   const tapered = inventory.taperPoints.length > 0 ? highestTaperPoints(inventory) : null;
   const tallest = LIMITS.heightM.max;
-  for (let i = 0; i < count; i++) {
-    if (heights[i] !== 0 || status[i] !== LIVE) continue;
-    const curve = curves.find(unit[i]!, species[i]!);
+  for (let k = 0, count = withoutHeight.length; k < count; k++) {
+    const i = withoutHeight[k]!;
+    const curve = find(unit[i]!, species[i]!);
     if (!curve) continue;
-    const tree = trees[i]!;
     let height = BREAST_HEIGHT_M + curveValue(curve, dbhCm[i]!) * (ratios ? ratios[place[i]!]! : 1);
     if (height > tallest) height = tallest;
-    if (tree.merchHeightM !== null) height = Math.max(height, tree.merchHeightM);
-    if (tapered) height = Math.max(height, tapered.get(tree.id) ?? 0);
+    if (height < merchM[i]!) height = merchM[i]!;
+    if (tapered) height = Math.max(height, tapered.get(trees[i]!.id) ?? 0);
     heights[i] = height;
   }
   return heights;

@@ -3,9 +3,9 @@ import { shareArea } from '@/model/areas';
 import { layOutStrata, type Stratum } from './design';
 import { fitHeightCurves, type HeightCurves } from './heightCurves';
 import { fillHeights } from './heights';
-import { tabulateStems, type Inventory, type Stems } from './stems';
+import { tabulateStems, type Inventory } from './stems';
 import { summariser, type Summary } from './summary';
-import { emptyTally, treeAdder, type Tally } from './tally';
+import { tallyGroups, type Stand, type Tally } from './tally';
 
 export interface UnitResult extends Stratum {
   /** Null for a unit with nothing measured, which is left out of `overall`. */
@@ -16,15 +16,11 @@ export interface UnitResult extends Stratum {
  * The one object that screens, workbook and report read. Tree rows, plot rows, stand tables,
  * products and pre-sampling are derived from it by the functions beside this file.
  */
-export interface Results<Data extends Inventory = Inventory> {
-  inventory: Data;
+export interface Results<Data extends Inventory = Inventory> extends Stand<Data> {
   units: UnitResult[];
   /** Null while nothing has been measured. Its `areaHa` is the area that the figures cover. */
   overall: Summary | null;
   unassignedHa: number;
-  stems: Stems;
-  /** Measured or estimated, by tree index; zero where there is neither. */
-  heightsM: Float64Array;
   curves: HeightCurves;
   /** By place index. */
   tallies: Tally[];
@@ -35,7 +31,7 @@ export function computeResults<Data extends Inventory>(inventory: Data): Results
   const stems = tabulateStems(inventory);
   const curves = fitHeightCurves(stems);
   const heightsM = fillHeights(inventory, stems, curves);
-  const tallies = tallyPlaces(stems, treeAdder(inventory, stems, heightsM));
+  const tallies = tallyGroups({ inventory, stems, heightsM }, stems.place, stems.placeCount);
   const strata = layOutStrata(inventory, tallies);
   const summarise = summariser(project, tallies);
   return {
@@ -48,15 +44,6 @@ export function computeResults<Data extends Inventory>(inventory: Data): Results
     curves,
     tallies,
   };
-}
-
-function tallyPlaces(
-  { count, place, placeCount }: Stems,
-  add: ReturnType<typeof treeAdder>,
-): Tally[] {
-  const tallies = Array.from({ length: placeCount }, emptyTally);
-  for (let i = 0; i < count; i++) add(tallies[place[i]!]!, i, 1);
-  return tallies;
 }
 
 /** The results of some units only. Heights keep the curves of the whole project, so no unit changes. */

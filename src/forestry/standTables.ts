@@ -4,7 +4,7 @@ import type { Tree } from '@/model/tree';
 import type { Results } from './results';
 import { sumOf } from './statistics';
 import { LIVE } from './stems';
-import { amountsOf, emptyTally, treeAdder, type Amounts, type Tally } from './tally';
+import { amountsOf, tallyGroups, type Amounts } from './tally';
 
 /** The live trees of one group, expanded to the area that the results cover. */
 export interface StandRow {
@@ -35,26 +35,32 @@ function groupStand(
     for (const one of observations) weights[one.place] = areaHa / observations.length / one.areaHa;
   }
 
-  const add = treeAdder(inventory, stems, results.heightsM);
-  const groups = new Map<number, { tally: Tally; stems: number; places: Set<number> }>();
-  for (let i = 0; i < stems.count; i++) {
-    const place = stems.place[i]!;
-    if (stems.status[i] !== LIVE || weights[place] === 0) continue;
+  const { count, status, place } = stems;
+  const groupOf = new Int32Array(count).fill(-1);
+  const groups = new Map<
+    number,
+    { index: number; stems: number; places: Set<number>; lastPlace: number }
+  >();
+  for (let i = 0; i < count; i++) {
+    const here = place[i]!;
+    if (status[i] !== LIVE || weights[here] === 0) continue;
     const key = keyOf(i);
     let group = groups.get(key);
-    if (!group) groups.set(key, (group = { tally: emptyTally(), stems: 0, places: new Set() }));
-    add(group.tally, i, weights[place]!);
+    if (!group)
+      groups.set(key, (group = { index: groups.size, stems: 0, places: new Set(), lastPlace: -1 }));
+    groupOf[i] = group.index;
     group.stems += 1;
-    group.places.add(place);
+    if (group.lastPlace !== here) group.places.add((group.lastPlace = here));
   }
 
+  const tallies = tallyGroups(results, groupOf, groups.size, weights);
   const { carbonFraction } = inventory.project;
   return Array.from(groups, ([key, group]) => ({
     key,
     stems: group.stems,
     places: group.places.size,
-    perHa: amountsOf(group.tally, 1 / overall.areaHa, carbonFraction),
-    total: amountsOf(group.tally, 1, carbonFraction),
+    perHa: amountsOf(tallies[group.index]!, 1 / overall.areaHa, carbonFraction),
+    total: amountsOf(tallies[group.index]!, 1, carbonFraction),
   })).sort((a, b) => a.key - b.key);
 }
 

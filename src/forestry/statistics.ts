@@ -18,10 +18,14 @@ export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => num
 
 /** The mean, and the sample standard deviation where there are at least two values. */
 export function spreadOf(values: readonly number[]): { mean: number; sd: number | null } {
-  const mean = sumOf(values, (value) => value) / values.length;
-  if (values.length < 2) return { mean, sd: null };
-  const squares = sumOf(values, (value) => (value - mean) * (value - mean));
-  return { mean, sd: Math.sqrt(squares / (values.length - 1)) };
+  const count = values.length;
+  let sum = 0;
+  for (let i = 0; i < count; i++) sum += values[i]!;
+  const mean = sum / count;
+  if (count < 2) return { mean, sd: null };
+  let squares = 0;
+  for (let i = 0; i < count; i++) squares += (values[i]! - mean) * (values[i]! - mean);
+  return { mean, sd: Math.sqrt(squares / (count - 1)) };
 }
 
 /** What is left of 1 after adding up plots that cover their whole unit. */

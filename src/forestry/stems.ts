@@ -20,53 +20,78 @@ export interface Stems {
   dbhCm: Float64Array;
   /** Zero where it was not measured. */
   measuredM: Float64Array;
+  /** The indexes of the live trees with a measured height, and of those without. */
+  withHeight: Int32Array;
+  withoutHeight: Int32Array;
+  /** Zero where there is none. */
+  merchM: Float64Array;
 }
 
-function indexer(records: readonly { id: string }[], kind: string): (id: string | null) => number {
-  const indexes = new Map<string | null, number>(records.map(({ id }, index) => [id, index]));
-  return (id) => {
-    const index = indexes.get(id);
-    if (index === undefined) throw new Error(`A tree names the missing ${kind} ${id}`);
-    return index;
-  };
+/** A plain object, whose keys engines intern: long ids are found faster than in a Map. */
+const indexesOf = (records: readonly { id: string }[]): Partial<Record<string, number>> => {
+  const indexes = Object.create(null) as Record<string, number>;
+  records.forEach(({ id }, index) => (indexes[id] = index));
+  return indexes;
+};
+
+function missing(id: string | null): never {
+  throw new Error(`A tree names the missing record ${id}`);
 }
 
-export function tabulateStems({ project, units, plots, species, trees }: Inventory): Stems {
-  const census = project.method === 'census';
-  const unitIndex = indexer(units, 'unit');
-  const plotIndex = indexer(plots, 'plot');
-  const speciesIndex = indexer(species, 'species');
+export function tabulateStems(inventory: Inventory): Stems {
+  const { trees } = inventory;
+  const census = inventory.project.method === 'census';
+  const places = census ? inventory.units : inventory.plots;
+  const unitIndexes = indexesOf(inventory.units);
+  const placeIndexes = indexesOf(places);
+  const speciesIndexes = indexesOf(inventory.species);
   const count = trees.length;
-  const stems: Stems = {
-    count,
-    status: new Uint8Array(count),
-    unit: new Int32Array(count),
-    species: new Int32Array(count),
-    place: new Int32Array(count),
-    placeCount: census ? units.length : plots.length,
-    dbhCm: new Float64Array(count),
-    measuredM: new Float64Array(count),
-  };
+  const status = new Uint8Array(count).fill(LIVE);
+  const unit = new Int32Array(count);
+  const species = new Int32Array(count);
+  const place = new Int32Array(count);
+  const dbhCm = new Float64Array(count);
+  const measuredM = new Float64Array(count);
+  const merchM = new Float64Array(count);
+  const withHeight = new Int32Array(count);
+  const withoutHeight = new Int32Array(count);
+  let heights = 0;
+  let blanks = 0;
 
-  // Trees come plot by plot, so most rows need no look-up of their place.
-  let placeId: string | null | undefined;
-  let unit = 0;
-  let place = 0;
-  for (let i = 0; i < count; i++) {
-    const tree = trees[i]!;
-    const id = census ? tree.unitId : tree.plotId;
-    if (id !== placeId) {
-      placeId = id;
-      unit = unitIndex(tree.unitId);
-      place = census ? unit : plotIndex(id);
+  // Trees come plot by plot, so a place is looked up once for its whole run.
+  for (let i = 0; i < count;) {
+    const start = i;
+    const { unitId, plotId } = trees[start]!;
+    for (; i < count; i++) {
+      const tree = trees[i]!;
+      if (census ? tree.unitId !== unitId : tree.plotId !== plotId) break;
+      const { dbhCm: dbh, heightM: height, merchHeightM: merch } = tree;
+      species[i] = speciesIndexes[tree.speciesId] ?? missing(tree.speciesId);
+      if (dbh === null) {
+        status[i] = DRAFT;
+        continue;
+      }
+      dbhCm[i] = dbh;
+      if (height !== null) measuredM[i] = height;
+      if (merch !== null) merchM[i] = merch;
+      if (tree.dead) status[i] = DEAD;
+      else if (height === null) withoutHeight[blanks++] = i;
+      else withHeight[heights++] = i;
     }
-    stems.unit[i] = unit;
-    stems.place[i] = place;
-    stems.species[i] = speciesIndex(tree.speciesId);
-    if (tree.dbhCm === null) continue;
-    stems.status[i] = tree.dead ? DEAD : LIVE;
-    stems.dbhCm[i] = tree.dbhCm;
-    if (tree.heightM !== null) stems.measuredM[i] = tree.heightM;
+    unit.fill(unitIndexes[unitId] ?? missing(unitId), start, i);
+    place.fill(placeIndexes[plotId ?? unitId] ?? missing(plotId), start, i);
   }
-  return stems;
+  return {
+    count,
+    status,
+    unit,
+    species,
+    place,
+    dbhCm,
+    measuredM,
+    merchM,
+    placeCount: places.length,
+    withHeight: withHeight.subarray(0, heights),
+    withoutHeight: withoutHeight.subarray(0, blanks),
+  };
 }

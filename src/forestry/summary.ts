@@ -2,7 +2,6 @@ import type { Project } from '@/model/project';
 
 import type { Stratum } from './design';
 import { combineUnits, estimateUnit, scaleEstimate, type Estimate } from './estimates';
-import { sumOf } from './statistics';
 import type { Tally } from './tally';
 import { CO2_PER_CARBON, diameterOfBasalArea } from './tree';
 
@@ -34,6 +33,34 @@ export interface Summary {
   targetMet: boolean | null;
 }
 
+type Counts = Record<
+  'places' | 'sampledHa' | 'liveStems' | 'deadStems' | 'estimatedHeights' | 'missingHeights',
+  number
+>;
+
+function countObserved(strata: readonly Stratum[], tallies: readonly Tally[]): Counts {
+  const counts = {
+    places: 0,
+    sampledHa: 0,
+    liveStems: 0,
+    deadStems: 0,
+    estimatedHeights: 0,
+    missingHeights: 0,
+  };
+  for (const { observations } of strata) {
+    observations.forEach(({ place, areaHa }) => {
+      const tally = tallies[place]!;
+      counts.places += 1;
+      counts.sampledHa += areaHa;
+      counts.liveStems += tally.live;
+      counts.deadStems += tally.dead;
+      counts.estimatedHeights += tally.estimatedHeights;
+      counts.missingHeights += tally.missingHeights;
+    });
+  }
+  return counts;
+}
+
 /**
  * Returns a function that sums up any strata, or gives null if none has data. Each stratum's
  * estimates are worked out once, however many summaries it is part of.
@@ -52,29 +79,22 @@ export function summariser(
   return (all) => {
     const strata = all.filter((stratum) => stratum.observations.length > 0);
     if (strata.length === 0) return null;
-    const observations = strata.flatMap((stratum) => stratum.observations);
-    const count = (key: keyof Tally): number =>
-      sumOf(observations, ({ place }) => tallies[place]![key]);
+    const { places, ...counts } = countObserved(strata, tallies);
     const estimate = (key: keyof Tally): Estimate => {
       const estimates = strata.map((stratum) => estimateIn(stratum, key));
       return estimates.length === 1 ? estimates[0]! : combineUnits(project, estimates);
     };
 
-    const missingHeights = count('missingHeights');
     const trees = estimate('live');
     const basalArea = estimate('basalArea');
-    const volume = missingHeights > 0 ? null : estimate('volume');
+    const volume = counts.missingHeights > 0 ? null : estimate('volume');
     const biomass = volume && estimate('biomass');
     const carbon = biomass && scaleEstimate(biomass, project.carbonFraction);
     const stocked = trees.perHa > 0;
     return {
       areaHa: trees.areaHa,
-      plotCount: project.method === 'plots' ? observations.length : 0,
-      sampledHa: sumOf(observations, ({ areaHa }) => areaHa),
-      liveStems: count('live'),
-      deadStems: count('dead'),
-      estimatedHeights: count('estimatedHeights'),
-      missingHeights,
+      plotCount: project.method === 'plots' ? places : 0,
+      ...counts,
       trees,
       deadTrees: estimate('dead'),
       basalArea,

@@ -21,7 +21,7 @@ export interface Tally {
   biomass: number;
 }
 
-export const emptyTally = (): Tally => ({
+const emptyTally = (): Tally => ({
   live: 0,
   dead: 0,
   estimatedHeights: 0,
@@ -32,31 +32,56 @@ export const emptyTally = (): Tally => ({
   biomass: 0,
 });
 
-/** Returns a function that adds the tree at an index to a tally, `weight` times over. */
-export function treeAdder(
-  { project, species }: Inventory,
-  { status, dbhCm, measuredM, species: speciesOf }: Stems,
-  heightsM: Float64Array,
-): (tally: Tally, index: number, weight: number) => void {
-  const formFactors = species.map((one) => formFactorFor(project, one).value);
-  const massPerVolume = species.map(biomassPerVolume);
-  return (tally, index, weight) => {
-    if (status[index] !== LIVE) {
-      if (status[index] !== DRAFT) tally.dead += weight;
-      return;
+/** The trees of a project with their heights filled in. */
+export interface Stand<Data extends Inventory = Inventory> {
+  inventory: Data;
+  stems: Stems;
+  /** Measured or estimated, by tree index; zero where there is neither. */
+  heightsM: Float64Array;
+}
+
+/**
+ * One tally for each group. `groups` holds every tree's group, or −1 to leave it out, and
+ * `weights` how many times over the trees of each place count.
+ */
+export function tallyGroups(
+  { inventory, stems, heightsM }: Stand,
+  groups: Int32Array,
+  groupCount: number,
+  weights?: Float64Array,
+): Tally[] {
+  const { count, status, place, species, dbhCm, measuredM } = stems;
+  // Each formula is a plain product, so its constant part is worked out once, outside the loop.
+  const areaPerSquaredCm = basalArea(1);
+  const volumePerCylinder = inventory.species.map((one) =>
+    stemVolume(1, 1, formFactorFor(inventory.project, one).value),
+  );
+  const massPerVolume = inventory.species.map(biomassPerVolume);
+  const tallies = Array.from({ length: groupCount }, emptyTally);
+
+  for (let i = 0; i < count; i++) {
+    const group = groups[i]!;
+    if (group < 0) continue;
+    const tally = tallies[group]!;
+    const weight = weights ? weights[place[i]!]! : 1;
+    if (status[i] !== LIVE) {
+      if (status[i] !== DRAFT) tally.dead += weight;
+      continue;
     }
-    const area = weight * basalArea(dbhCm[index]!);
-    const height = heightsM[index]!;
-    const kind = speciesOf[index]!;
-    const volume = stemVolume(area, height, formFactors[kind]!);
+    const dbh = dbhCm[i]!;
+    const height = heightsM[i]!;
+    const kind = species[i]!;
+    const area = weight * areaPerSquaredCm * dbh * dbh;
+    const volume = area * height * volumePerCylinder[kind]!;
     if (height === 0) tally.missingHeights += 1;
-    else if (measuredM[index] === 0) tally.estimatedHeights += 1;
+    else if (measuredM[i] === 0) tally.estimatedHeights += 1;
     tally.live += weight;
     tally.basalArea += area;
     tally.heights += weight * height;
     tally.volume += volume;
     tally.biomass += volume * massPerVolume[kind]!;
-  };
+  }
+  return tallies;
 }
 
 /** Volume and what follows from it are null while any of the trees needs a height. */

@@ -50,6 +50,7 @@ const config: ExpoConfig = {
         cameraPermission: 'Stemtally uses the camera to photograph plots, trees and field points.',
         microphonePermission: false,
         recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
       },
     ],
     [
@@ -58,6 +59,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Stemtally uses your location to place plots, trees and photos on the map.',
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],

@@ -171,6 +171,9 @@ export const trees = sqliteTable(
     }),
     index('trees_by_place').on(t.unitId, t.plotId, t.number, t.stem),
     index('trees_by_species').on(t.projectId, t.speciesId),
+    index('trees_located')
+      .on(t.projectId)
+      .where(sql`lat is not null`),
     index('trees_unfinished')
       .on(t.projectId)
       .where(sql`dbh_cm is null or draft is not null`),

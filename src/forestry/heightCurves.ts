@@ -59,38 +59,44 @@ class LeastSquares {
   }
 }
 
-export interface HeightCurves {
-  /** The curve for a species in a unit, both by index. */
-  find: (unit: number, species: number) => HeightCurve | null;
-  project: HeightCurve | null;
-}
-
-export function fitHeightCurves(stems: Stems): HeightCurves {
-  const { withHeight, unit, species, dbhCm, measuredM } = stems;
+/** The sums of each species in each unit, by their indexes. */
+function sumHeights({ withHeight, unit, species, dbhCm, measuredM }: Stems): LeastSquares[][] {
   const cells: LeastSquares[][] = [];
-  for (let k = 0, count = withHeight.length; k < count; k++) {
+  for (let k = 0; k < withHeight.length; k++) {
     const i = withHeight[k]!;
     const cell = ((cells[unit[i]!] ??= [])[species[i]!] ??= new LeastSquares());
     cell.add(Math.log(dbhCm[i]!) - TYPICAL_LOG_DBH, measuredM[i]! - BREAST_HEIGHT_M);
   }
+  return cells;
+}
 
-  const bySpecies: LeastSquares[] = [];
-  const byUnit: LeastSquares[] = [];
-  const all = new LeastSquares();
-  cells.forEach((row, u) =>
-    row.forEach((cell, s) => {
-      (bySpecies[s] ??= new LeastSquares()).merge(cell);
-      (byUnit[u] ??= new LeastSquares()).merge(cell);
-      all.merge(cell);
-    }),
-  );
+export class HeightCurves {
+  /** The curve of all the project's measured heights. */
+  readonly project: HeightCurve | null;
+  private readonly cells: LeastSquares[][];
+  private readonly bySpecies: LeastSquares[] = [];
+  private readonly byUnit: LeastSquares[] = [];
+  private readonly chosen: (HeightCurve | null)[][] = [];
 
-  const project = all.curve('project');
-  const chosen: (HeightCurve | null)[][] = [];
-  const choose: HeightCurves['find'] = (u, s) =>
-    cells[u]?.[s]?.curve('speciesInUnit') ??
-    bySpecies[s]?.curve('species') ??
-    byUnit[u]?.curve('unit') ??
-    project;
-  return { project, find: (u, s) => ((chosen[u] ??= [])[s] ??= choose(u, s)) };
+  constructor(stems: Stems) {
+    const all = new LeastSquares();
+    this.cells = sumHeights(stems);
+    this.cells.forEach((row, unit) =>
+      row.forEach((cell, species) => {
+        (this.bySpecies[species] ??= new LeastSquares()).merge(cell);
+        (this.byUnit[unit] ??= new LeastSquares()).merge(cell);
+        all.merge(cell);
+      }),
+    );
+    this.project = all.curve('project');
+  }
+
+  /** The curve for a species in a unit, both by index. */
+  find(unit: number, species: number): HeightCurve | null {
+    return ((this.chosen[unit] ??= [])[species] ??=
+      this.cells[unit]?.[species]?.curve('speciesInUnit') ??
+      this.bySpecies[species]?.curve('species') ??
+      this.byUnit[unit]?.curve('unit') ??
+      this.project);
+  }
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/model/limits';
 
 import { curveValue, type HeightCurves } from './heightCurves';
-import type { Inventory, Stems } from './stems';
+import { LIVE, type Inventory, type Stems } from './stems';
 import { BREAST_HEIGHT_M } from './tree';
 
 const HEIGHTS_PER_PLOT_RATIO = 3;
@@ -30,38 +30,45 @@ function plotRatios(stems: Stems, curves: HeightCurves): Float64Array {
   );
 }
 
-function highestTaperPoints({ taperPoints }: Inventory): Map<string, number> {
-  const highest = new Map<string, number>();
-  for (const { treeId, heightM } of taperPoints) {
-    highest.set(treeId, Math.max(heightM, highest.get(treeId) ?? 0));
+function estimateHeights(
+  stems: Stems,
+  curves: HeightCurves,
+  ratios: Float64Array | null,
+): Float64Array {
+  const { count, status, unit, species, place, dbhCm } = stems;
+  const heights = stems.measuredM.slice();
+  const tallest = LIMITS.heightM.max;
+  for (let i = 0; i < count; i++) {
+    if (status[i] !== LIVE || heights[i] !== 0) continue;
+    const curve = curves.find(unit[i]!, species[i]!);
+    if (!curve) continue;
+    const height =
+      BREAST_HEIGHT_M + curveValue(curve, dbhCm[i]!) * (ratios ? ratios[place[i]!]! : 1);
+    heights[i] = height < tallest ? height : tallest;
   }
-  return highest;
+  return heights;
 }
 
-/** Every tree's height: measured, else for a live tree estimated, else zero where no curve exists. */
+/** Every live tree's height: measured, else estimated, else zero where no curve exists. */
 export function fillHeights(
-  inventory: Inventory,
+  { project, trees, taperPoints }: Inventory,
   stems: Stems,
   curves: HeightCurves,
 ): Float64Array {
-  const { withoutHeight, unit, species, place, dbhCm, merchM } = stems;
-  const heights = stems.measuredM.slice();
-  if (withoutHeight.length === 0) return heights;
+  const ratios = project.method === 'plots' ? plotRatios(stems, curves) : null;
+  const heights = estimateHeights(stems, curves, ratios);
 
-  const { trees } = inventory;
-  const { find } = curves;
-  const ratios = inventory.project.method === 'plots' ? plotRatios(stems, curves) : null;
-  const tapered = inventory.taperPoints.length > 0 ? highestTaperPoints(inventory) : null;
-  const tallest = LIMITS.heightM.max;
-  for (let k = 0, count = withoutHeight.length; k < count; k++) {
-    const i = withoutHeight[k]!;
-    const curve = find(unit[i]!, species[i]!);
-    if (!curve) continue;
-    let height = BREAST_HEIGHT_M + curveValue(curve, dbhCm[i]!) * (ratios ? ratios[place[i]!]! : 1);
-    if (height > tallest) height = tallest;
-    if (height < merchM[i]!) height = merchM[i]!;
-    if (tapered) height = Math.max(height, tapered.get(trees[i]!.id) ?? 0);
-    heights[i] = height;
-  }
+  // An estimate is never below something that was measured on the tree.
+  const raise = (index: number, floorM: number): void => {
+    if (heights[index] !== 0) heights[index] = Math.max(heights[index]!, floorM);
+  };
+  for (const index of stems.withMerchHeightOnly) raise(index, trees[index]!.merchHeightM!);
+  if (taperPoints.length === 0) return heights;
+  const highest = new Map<string, number>();
+  for (const { treeId, heightM } of taperPoints)
+    highest.set(treeId, Math.max(heightM, highest.get(treeId) ?? 0));
+  trees.forEach(({ id, heightM }, index) => {
+    if (heightM === null) raise(index, highest.get(id) ?? 0);
+  });
   return heights;
 }

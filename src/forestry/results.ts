@@ -1,7 +1,7 @@
 import { shareArea } from '@/model/areas';
 
 import { layOutStrata, type Stratum } from './design';
-import { fitHeightCurves, type HeightCurves } from './heightCurves';
+import { HeightCurves } from './heightCurves';
 import { fillHeights } from './heights';
 import { tabulateStems, type Inventory } from './stems';
 import { summariser, type Summary } from './summary';
@@ -29,7 +29,7 @@ export interface Results<Data extends Inventory = Inventory> extends Stand<Data>
 export function computeResults<Data extends Inventory>(inventory: Data): Results<Data> {
   const { project } = inventory;
   const stems = tabulateStems(inventory);
-  const curves = fitHeightCurves(stems);
+  const curves = new HeightCurves(stems);
   const heightsM = fillHeights(inventory, stems, curves);
   const tallies = tallyGroups({ inventory, stems, heightsM }, stems.place, stems.placeCount);
   const strata = layOutStrata(inventory, tallies);

@@ -1,4 +1,5 @@
 import type { ProjectData } from '@/model/projectData';
+import type { Tree } from '@/model/tree';
 
 /** What the engine reads of a project. */
 export type Inventory = Omit<ProjectData, 'points' | 'photos' | 'reportDetails'>;
@@ -18,13 +19,11 @@ export interface Stems {
   place: Int32Array;
   placeCount: number;
   dbhCm: Float64Array;
-  /** Zero where it was not measured. */
+  /** A live tree's measured height, else zero. */
   measuredM: Float64Array;
-  /** The indexes of the live trees with a measured height, and of those without. */
-  withHeight: Int32Array;
-  withoutHeight: Int32Array;
-  /** Zero where there is none. */
-  merchM: Float64Array;
+  /** Indexes of live trees: those with a measured height, and those with only a merchantable one. */
+  withHeight: number[];
+  withMerchHeightOnly: number[];
 }
 
 /** A plain object, whose keys engines intern: long ids are found faster than in a Map. */
@@ -38,60 +37,61 @@ function missing(id: string | null): never {
   throw new Error(`A tree names the missing record ${id}`);
 }
 
-export function tabulateStems(inventory: Inventory): Stems {
-  const { trees } = inventory;
-  const census = inventory.project.method === 'census';
-  const places = census ? inventory.units : inventory.plots;
-  const unitIndexes = indexesOf(inventory.units);
-  const placeIndexes = indexesOf(places);
-  const speciesIndexes = indexesOf(inventory.species);
+/** Fills in the trees that share a place with the one at `start`, and returns the index after them. */
+function tabulateRun(
+  stems: Stems,
+  trees: readonly Tree[],
+  start: number,
+  speciesIndexes: Partial<Record<string, number>>,
+): number {
+  const { count, status, species, dbhCm, measuredM } = stems;
+  const { unitId, plotId } = trees[start]!;
+  let i = start;
+  for (; i < count; i++) {
+    const tree = trees[i]!;
+    if (tree.plotId !== plotId || tree.unitId !== unitId) break;
+    species[i] = speciesIndexes[tree.speciesId] ?? missing(tree.speciesId);
+    const { dbhCm: dbh, heightM: height, dead } = tree;
+    if (dbh === null) continue;
+    dbhCm[i] = dbh;
+    status[i] = dead ? DEAD : LIVE;
+    if (dead) continue;
+    if (height !== null) {
+      measuredM[i] = height;
+      stems.withHeight.push(i);
+    } else if (tree.merchHeightM !== null) {
+      stems.withMerchHeightOnly.push(i);
+    }
+  }
+  return i;
+}
+
+export function tabulateStems({ project, units, plots, species, trees }: Inventory): Stems {
+  const places = project.method === 'census' ? units : plots;
+  const unitIndexes = indexesOf(units);
+  const placeIndexes = new Map(places.map(({ id }, index) => [id, index]));
+  const speciesIndexes = indexesOf(species);
   const count = trees.length;
-  const status = new Uint8Array(count).fill(LIVE);
-  const unit = new Int32Array(count);
-  const species = new Int32Array(count);
-  const place = new Int32Array(count);
-  const dbhCm = new Float64Array(count);
-  const measuredM = new Float64Array(count);
-  const merchM = new Float64Array(count);
-  const withHeight = new Int32Array(count);
-  const withoutHeight = new Int32Array(count);
-  let heights = 0;
-  let blanks = 0;
+  const stems: Stems = {
+    count,
+    status: new Uint8Array(count),
+    unit: new Int32Array(count),
+    species: new Int32Array(count),
+    place: new Int32Array(count),
+    placeCount: places.length,
+    dbhCm: new Float64Array(count),
+    measuredM: new Float64Array(count),
+    withHeight: [],
+    withMerchHeightOnly: [],
+  };
 
   // Trees come plot by plot, so a place is looked up once for its whole run.
-  for (let i = 0; i < count;) {
-    const start = i;
+  for (let start = 0; start < count;) {
     const { unitId, plotId } = trees[start]!;
-    for (; i < count; i++) {
-      const tree = trees[i]!;
-      if (census ? tree.unitId !== unitId : tree.plotId !== plotId) break;
-      const { dbhCm: dbh, heightM: height, merchHeightM: merch } = tree;
-      species[i] = speciesIndexes[tree.speciesId] ?? missing(tree.speciesId);
-      if (dbh === null) {
-        status[i] = DRAFT;
-        continue;
-      }
-      dbhCm[i] = dbh;
-      if (height !== null) measuredM[i] = height;
-      if (merch !== null) merchM[i] = merch;
-      if (tree.dead) status[i] = DEAD;
-      else if (height === null) withoutHeight[blanks++] = i;
-      else withHeight[heights++] = i;
-    }
-    unit.fill(unitIndexes[unitId] ?? missing(unitId), start, i);
-    place.fill(placeIndexes[plotId ?? unitId] ?? missing(plotId), start, i);
+    const end = tabulateRun(stems, trees, start, speciesIndexes);
+    stems.unit.fill(unitIndexes[unitId] ?? missing(unitId), start, end);
+    stems.place.fill(placeIndexes.get(plotId ?? unitId) ?? missing(plotId), start, end);
+    start = end;
   }
-  return {
-    count,
-    status,
-    unit,
-    species,
-    place,
-    dbhCm,
-    measuredM,
-    merchM,
-    placeCount: places.length,
-    withHeight: withHeight.subarray(0, heights),
-    withoutHeight: withoutHeight.subarray(0, blanks),
-  };
+  return stems;
 }

@@ -204,6 +204,7 @@ CREATE TABLE `trees` (
 --> statement-breakpoint
 CREATE INDEX `trees_by_place` ON `trees` (`unit_id`,`plot_id`,`number`,`stem`);--> statement-breakpoint
 CREATE INDEX `trees_by_species` ON `trees` (`project_id`,`species_id`);--> statement-breakpoint
+CREATE INDEX `trees_located` ON `trees` (`project_id`) WHERE lat is not null;--> statement-breakpoint
 CREATE INDEX `trees_unfinished` ON `trees` (`project_id`) WHERE dbh_cm is null or draft is not null;--> statement-breakpoint
 CREATE TABLE `units` (
 	`id` text PRIMARY KEY NOT NULL,

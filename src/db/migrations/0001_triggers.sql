@@ -31,3 +31,28 @@ CREATE TRIGGER claim_photo_file AFTER INSERT ON photos
 BEGIN
   DELETE FROM loose_files WHERE path = new.local_path;
 END;
+
+-- A photo with no fix of its own follows the position of what it shows.
+CREATE TRIGGER move_plot_photos AFTER UPDATE OF lat, lon ON plots
+WHEN old.lat IS NOT new.lat OR old.lon IS NOT new.lon
+BEGIN
+  UPDATE photos SET lat = new.lat, lon = new.lon, accuracy_m = new.accuracy_m,
+    position_from = iif(new.lat IS NULL, NULL, 'plot')
+  WHERE coalesce(position_from, 'plot') = 'plot' AND (plot_id = new.id
+    OR tree_id IN (SELECT id FROM trees WHERE unit_id = new.unit_id AND plot_id = new.id));
+END;
+
+CREATE TRIGGER move_tree_photos AFTER UPDATE OF lat, lon ON trees
+WHEN old.lat IS NOT new.lat OR old.lon IS NOT new.lon
+BEGIN
+  UPDATE photos SET lat = new.lat, lon = new.lon, accuracy_m = new.accuracy_m,
+    position_from = iif(new.lat IS NULL, NULL, 'tree')
+  WHERE tree_id = new.id AND position_from IS NOT 'gps';
+END;
+
+CREATE TRIGGER move_point_photos AFTER UPDATE OF lat, lon ON field_points
+WHEN old.lat <> new.lat OR old.lon <> new.lon
+BEGIN
+  UPDATE photos SET lat = new.lat, lon = new.lon, accuracy_m = new.accuracy_m, position_from = 'point'
+  WHERE point_id = new.id AND position_from IS NOT 'gps';
+END;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/FaultScreens';
+export { ImportProjectScreen as default } from '@/features/projectFile/ImportProjectScreen';

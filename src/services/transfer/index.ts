@@ -1,3 +1,4 @@
+import { picker } from './picker';
 import type { TransferServices } from './types';
 
-export const transferServices: TransferServices = {};
+export const transferServices: TransferServices = { picker };

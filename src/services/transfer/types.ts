@@ -1,4 +1,7 @@
-export type TransferServices = object;
+export interface TransferServices {
+  picker: FilePicker;
+}
+
 export interface PickedFile {
   name: string;
   size: number;
@@ -8,7 +11,9 @@ export interface PickedFile {
   read: (start: number, end: number) => Promise<Uint8Array>;
 }
 
+export type FileKind = 'project' | 'spreadsheet' | 'image';
+
 export interface FilePicker {
   /** Null when the user cancels. */
-  pick: (kind: 'project' | 'spreadsheet' | 'image') => Promise<PickedFile | null>;
+  pick: (kind: FileKind) => Promise<PickedFile | null>;
 }

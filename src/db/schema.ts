@@ -51,6 +51,8 @@ export const projects = sqliteTable('projects', {
   revision: text('revision').notNull(),
   /** The backup version that this copy descends from. */
   baseVersion: text('base_version'),
+  /** An upload whose reply has not come. If the server turns out to have it, it is the base. */
+  sentVersion: text('sent_version'),
 });
 
 export const units = sqliteTable(

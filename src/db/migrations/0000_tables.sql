@@ -151,7 +151,8 @@ CREATE TABLE `projects` (
 	`updated_at` text NOT NULL,
 	`sync_state` text DEFAULT 'local' NOT NULL,
 	`revision` text NOT NULL,
-	`base_version` text
+	`base_version` text,
+	`sent_version` text
 );
 --> statement-breakpoint
 CREATE TABLE `report_details` (

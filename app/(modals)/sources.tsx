@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/FaultScreens';
+export { SourcesScreen as default } from '@/features/catalog/SourcesScreen';

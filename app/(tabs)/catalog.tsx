@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/FaultScreens';
+export { CatalogScreen as default } from '@/features/catalog/CatalogScreen';

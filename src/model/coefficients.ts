@@ -17,11 +17,10 @@ const NAMES = ['scientific', 'common', 'family', 'code'] as const;
 const agree = (a: SpeciesValues, b: SpeciesValues, coefficient: Coefficient): boolean =>
   NUMBERS[coefficient].every((key) => a[key] === b[key]);
 
-const isOverridden = ({ origins }: Species, coefficient: Coefficient): boolean =>
-  origins[coefficient]?.level === 'project';
+const overridesOf = ({ origins }: Species): Coefficient[] =>
+  COEFFICIENTS.filter((coefficient) => origins[coefficient]?.level === 'project');
 
-export const hasOverride = (species: Species): boolean =>
-  COEFFICIENTS.some((coefficient) => isOverridden(species, coefficient));
+export const hasOverride = (species: Species): boolean => overridesOf(species).length > 0;
 
 /** The species with typed values. Those that change lose their source; the others keep it. */
 export function withValues(
@@ -39,15 +38,23 @@ export function withValues(
   return next;
 }
 
-/** What a project's copy becomes when it follows the catalog: the same, but for its overrides. */
-export function following(copy: Species, current: Species): Species {
-  const next = { ...current, origins: { ...current.origins } };
-  for (const coefficient of COEFFICIENTS.filter((one) => isOverridden(copy, one))) {
-    next.origins[coefficient] = unsourced('project');
-    for (const key of NUMBERS[coefficient]) Object.assign(next, { [key]: copy[key] });
+/** `species` with these coefficients, and their origins, from another. */
+function borrowing(species: Species, lender: Species, coefficients: Coefficient[]): Species {
+  const next = { ...species, origins: { ...species.origins } };
+  for (const coefficient of coefficients) {
+    Object.assign(next.origins, { [coefficient]: lender.origins[coefficient] });
+    for (const key of NUMBERS[coefficient]) Object.assign(next, { [key]: lender[key] });
   }
   return next;
 }
+
+/** What a project's copy becomes when it follows the catalog: the same, but for its overrides. */
+export const following = (copy: Species, current: Species): Species =>
+  borrowing(current, copy, overridesOf(copy));
+
+/** A project's copy with the catalog's values in place of its overrides, and no other change. */
+export const withoutOverrides = (copy: Species, current: Species): Species =>
+  borrowing(copy, current, overridesOf(copy));
 
 /** Whether following would change a project's copy. A built-in's names vary with the language. */
 export function lagsBehind(copy: Species, current: Species): boolean {

@@ -13,7 +13,7 @@ import {
   type EntryColumns,
   type Region,
 } from './catalogFormat';
-import { nameAt, type Name, type NameIndex } from './nameIndex';
+import { nameAt, namesKeyed, type Name, type NameIndex } from './nameIndex';
 import { builtInId, shortCode } from './spelling';
 
 /** What the catalog knows of a species beyond what a project keeps. */
@@ -46,6 +46,13 @@ export class Catalog {
       this.entriesById.set(id, entry);
     }
     return entry;
+  }
+
+  /** The entries that have a name of one of these kinds with this `nameKey`. */
+  entriesNamed(key: string, kinds: readonly Name['kind'][]): number[] {
+    return namesKeyed(this.index, key)
+      .filter((name) => kinds.includes(nameAt(this.index, name).kind))
+      .map((name) => this.index.owners[name]!);
   }
 
   /** The entries whose six-letter code this is, in lower case. Codes are not unique. */

@@ -4,7 +4,7 @@ import type { Language } from '@/core/i18n/locale';
 import type { Species } from '@/model/species';
 
 import type { Catalog } from './Catalog';
-import { NAME_LANGUAGES, nameAt, namesKeyed, type Name } from './nameIndex';
+import { NAME_LANGUAGES, type Name } from './nameIndex';
 import { binomialKey, nameKey } from './spelling';
 
 export interface LookUp {
@@ -40,9 +40,7 @@ export function speciesLookUp(
       .map((entry) => catalog.speciesAt(entry, language))
       .map((species) => scientific.get(nameKey(species.scientific))?.[0] ?? species);
   const builtIn = (key: string, kinds: readonly Name['kind'][]): number[] =>
-    namesKeyed(catalog.index, key)
-      .filter((name) => kinds.includes(nameAt(catalog.index, name).kind))
-      .map((name) => catalog.index.owners[name]!);
+    catalog.entriesNamed(key, kinds);
 
   return (name) => {
     const key = nameKey(name);

@@ -1,1 +1,9 @@
-export { NotFoundScreen as default } from '@/features/shell/FaultScreens';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ProjectSpeciesScreen } from '@/features/catalog/ProjectSpeciesScreen';
+
+export default function ProjectSpeciesRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ProjectSpeciesScreen projectId={id} />;
+}

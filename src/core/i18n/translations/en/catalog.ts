@@ -1,3 +1,7 @@
+import { counted } from '../../counted';
+
+const n = counted.en;
+
 export const catalog = {
   published: 'published',
   derived: 'derived',
@@ -7,4 +11,145 @@ export const catalog = {
   taperIncomplete: 'Give all three of B1, B2 and B3, or none.',
   taperNotAStem:
     'B1, B2 and B3 do not describe a stem. Check their order and signs: B1 is near 1 and B2 is negative.',
+  searchBy: 'Name, family or code',
+  speciesCount: (count: number) => n(count, 'species', 'species'),
+  closest: 'No exact match. The closest names:',
+  nothingFound: 'No species found',
+  tryFieldName: 'Try fewer letters, or record the tree under a field name and identify it later.',
+  tryOwnSpecies: 'Try fewer letters or filters, or add it as a species of your own.',
+  notInProject: 'No species of this project has that name.',
+  addFieldName: (name: string) => `Use “${name}” as a field name`,
+  fieldNameHint: 'Unknown tree? Type a field name for it.',
+  fieldNameNote:
+    'This is a field name. Once the trees are identified, replace it with their species.',
+  synonymNamed: (name: string) => `syn. ${name}`,
+  favouriteNamed: (name: string) => `Favourite: ${name}`,
+  kinds: {
+    builtIn: 'Built in, read-only',
+    own: 'Mine',
+    field: 'Field name',
+    unidentified: 'Default values',
+  },
+  only: {
+    own: 'Mine',
+    favourites: 'Favourites',
+    inUse: 'In use',
+  },
+  noneYet: {
+    own: 'Add a species, or copy a built-in one to change its values.',
+    favourites: 'Tap the star beside a species to keep it at hand.',
+    inUse: 'Species appear here once you record trees of them.',
+  },
+  groups: {
+    conifer: 'Conifer',
+    broadleaf: 'Broadleaf',
+  },
+  region: 'Region',
+  allRegions: 'All regions',
+  regionsNote: 'Where the sources record a species, native or planted. Many have no region.',
+  regions: {
+    northAmerica: 'North America',
+    centralAmerica: 'Mexico, Central America and Caribbean',
+    southAmerica: 'South America',
+    europe: 'Europe',
+    africa: 'Africa',
+    asia: 'Asia',
+    oceania: 'Oceania',
+  },
+  importAndExport: 'Import or export my species',
+  names: 'Names and range',
+  allNames: 'Show all names',
+  scientific: 'Scientific name',
+  common: 'Common name',
+  family: 'Family',
+  code: 'Code',
+  codes: 'Codes',
+  codeHint: 'Your crew’s short code, to find it by.',
+  synonyms: 'Synonyms and varieties',
+  recordedIn: 'Recorded in',
+  languages: {
+    en: 'English',
+    es: 'Spanish',
+    pt: 'Portuguese',
+    fr: 'French',
+    de: 'German',
+  },
+  coefficients: 'Coefficients',
+  befShort: 'BEF',
+  formFactorShort: 'Form',
+  taper: 'Taper coefficients',
+  meanings: {
+    density: 'Basic density: oven-dry mass over green volume.',
+    bef: 'Dry mass above ground over that of the whole stem. It adds branches and leaves, not roots.',
+    formFactor:
+      'Stem volume over bark, as a share of a cylinder of the tree’s DBH and total height.',
+    taper:
+      'The diameter d over bark at height h, for cutting logs: (d/DBH)² = B1 + B2·(h/H) + B3·(h/H)².',
+  },
+  noFormFactor: 'None: the project’s form factor applies.',
+  noTaper: 'None: the stem’s shape follows the form factor.',
+  example: (dbh: string, height: string) => `Example tree: DBH ${dbh}, height ${height}`,
+  exampleNote: (form: string, carbon: string) =>
+    `With form factor ${form} and carbon fraction ${carbon}.`,
+  usedIn: 'Projects that use it',
+  unused: 'None yet.',
+  add: 'Add species',
+  newSpecies: 'New species',
+  addToMine: 'Add to my species',
+  edit: 'Edit species',
+  copy: 'Copy and edit',
+  startsFromGenus: 'The values below start from those of its genus.',
+  duplicateOwn: 'You already have a species of this name.',
+  duplicateBuiltIn: (name: string) =>
+    `The catalog already has ${name}. Both will be listed, yours marked “Mine”.`,
+  delete: 'Delete species',
+  deleted: 'Species deleted',
+  deleteMessage: 'No tree uses it. Its names and values will be gone.',
+  projectListHint:
+    'Species join this list as you record trees. Open one to change its values or replace it.',
+  overridden: 'Project values',
+  differs: 'Differs from catalog',
+  keepsValues: (count: number) =>
+    `This project differs from the catalog for ${n(count, 'species', 'species')}.`,
+  takeNew: 'Use the catalog’s values',
+  takeNewTitle: 'Use the catalog’s values?',
+  takeNewMessage: 'This project’s figures will change.',
+  override: 'Change values for this project',
+  overrideTitle: 'Values for this project',
+  overrideNote: (species: string, project: string) =>
+    `What you change here applies to ${species} in “${project}” alone, and stays when the catalog changes.`,
+  undo: 'Drop the project’s values',
+  undoTitle: 'Go back to the original values?',
+  fixedFactor: (value: string) =>
+    `This project applies its own form factor, ${value}, to every species.`,
+  replace: 'Replace species',
+  replaceWith: 'Replace with…',
+  replaceTitle: 'Replace this species?',
+  replaceMessage: (trees: string, from: string, to: string) =>
+    `${from} (${trees}) becomes ${to} throughout this project, and its figures change. Trees already of that species cannot be told apart from these afterwards.`,
+  sameSpecies: 'The trees are of that species already. Choose another.',
+  replaced: 'Species replaced',
+  remove: 'Delete from this project',
+  removed: 'Deleted from the project',
+  removeMessage: 'No tree here uses it. Only this project’s copy goes, with any values set for it.',
+  sources: {
+    intro:
+      'Every built-in value names its source. A published value stands as its source gives it; a derived one was computed for this catalog from the source’s trees or equations. n counts the trees, records or species behind it.',
+    groups: {
+      density: 'Wood density',
+      bef: 'Biomass expansion',
+      form: 'Form factor and taper',
+      names: 'Names and tree lists',
+    },
+    methods: {
+      density:
+        'The species’ value, else that of its genus, else of its family, else the mean of all species.',
+      bef: 'The median of the species’ weighed trees, else its published value, else the median of its genus, or of conifers or broadleaves.',
+      form: 'Only where the species has figures over bark of its own. LegacyTreeData, above, also gives measured stems.',
+      names:
+        'Names are merged and respelled from these lists and USDA FIA. A language model chose the main timber species and, among the listed names, their preferred ones.',
+    },
+    licence: (name: string) => `Licence: ${name}`,
+    noLicence: 'No data licence; single facts are cited.',
+  },
 };

@@ -8,6 +8,7 @@ import { SpeciesQuery } from '@/components/species/SpeciesQuery';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/core/i18n/useLocale';
+import { useSpeciesSearch } from '@/workflows/species/useSpeciesSearch';
 
 import { CopyBadges } from './CopyBadges';
 import { copyHref } from './links';

@@ -103,5 +103,4 @@ export function matchNames(
       }
     }
   });
-  return { scores, names: best };
 }

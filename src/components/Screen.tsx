@@ -20,6 +20,8 @@ interface ScreenProps {
   subtitle?: string;
   /** Where Back leads when there is no history. A tab's first screen has neither this nor `onClose`. */
   back?: Href;
+  /** Back within the screen, such as to its previous step. */
+  onBack?: () => void;
   /** Shows a cross in place of Back. */
   onClose?: () => void;
   /** Icon buttons at the end of the header. */
@@ -32,6 +34,7 @@ export function Screen({
   title,
   subtitle,
   back,
+  onBack,
   onClose,
   actions,
   children,
@@ -40,7 +43,8 @@ export function Screen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWide();
-  const firstInTab = !back && !onClose;
+  const leave = onBack ?? (back ? () => goBack(back) : undefined);
+  const firstInTab = !leave && !onClose;
   const clear = {
     backgroundColor: palette.page,
     paddingTop: insets.top,
@@ -51,7 +55,7 @@ export function Screen({
   return (
     <View style={[styles.fill, clear]}>
       <Inline gap="none" style={[styles.header, { borderColor: palette.border }]}>
-        {back && <IconButton icon={ArrowLeft} label={t.common.back} onPress={() => goBack(back)} />}
+        {leave && <IconButton icon={ArrowLeft} label={t.common.back} onPress={leave} />}
         {onClose && <IconButton icon={X} label={t.common.close} onPress={onClose} />}
         <Column grow gap="none" style={firstInTab ? styles.tabTitle : styles.title}>
           <Text

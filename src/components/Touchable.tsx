@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -13,7 +14,10 @@ import { TOUCH_TARGET } from '@/core/theme/tokens';
 export function Touchable({
   style,
   ...rest
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
+}: Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}): ReactElement {
   return (
     <Pressable
       role="button"

@@ -11,7 +11,8 @@ export const speciesIdField = v.pipe(v.string(), v.nonEmpty(), v.maxLength(TEXT_
 export const labelField = v.pipe(v.string(), v.maxLength(TEXT_LIMITS.name));
 export const nameField = v.pipe(labelField, v.nonEmpty());
 export const notesField = v.pipe(v.string(), v.maxLength(TEXT_LIMITS.notes));
-export const timeField = v.pipe(v.string(), v.isoTimestamp());
+/** In UTC, so that times sort as text. */
+export const timeField = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.*Z$/));
 export const orderField = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 /** WGS 84 degrees. A record that was never located has nulls, not 0, 0. */

@@ -17,11 +17,9 @@ export interface Task {
   step: TaskStep | null;
   failure: string | null;
   /** Does nothing while earlier work is still running. */
-  start: (work: (report: ReportStep) => Promise<unknown>) => void;
+  start: (work: (report: ReportStep, signal: AbortSignal) => Promise<unknown>) => void;
   cancel: () => void;
 }
-
-class Cancelled extends Error {}
 
 /** Work that shows progress and can be cancelled. Closing the screen cancels it too. */
 export function useTask(): Task {
@@ -43,10 +41,10 @@ export function useTask(): Task {
       work(async (next) => {
         setStep(next);
         await new Promise((resolve) => setTimeout(resolve, 1));
-        if (signal.aborted) throw new Cancelled();
-      })
+        if (signal.aborted) throw new Error('Cancelled');
+      }, signal)
         .catch((error: unknown) => {
-          if (!(error instanceof Cancelled)) setFailure(explainFailure(error, locale));
+          if (!signal.aborted) setFailure(explainFailure(error, locale));
         })
         .finally(() => {
           running.current = null;

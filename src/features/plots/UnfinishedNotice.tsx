@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/core/i18n/useLocale';
 import { space } from '@/core/theme/tokens';
+import { useWide } from '@/core/theme/useWide';
 import { countUnfinished } from '@/db/treeQueries';
 import type { TreePlace } from '@/model/tree';
 import { useStored } from '@/workflows/useDatabase';
@@ -15,7 +16,9 @@ export function UnfinishedNotice({ place }: { place: TreePlace }): ReactNode {
   const { data } = useStored(['unfinished', place.unitId, place.plotId], (sql) =>
     countUnfinished(sql, place),
   );
-  const sentences = (['draft', 'halfTyped'] as const).flatMap((kind) =>
+  // On a desk, trees are typed on this very screen, and their table marks half-typed text itself.
+  const kinds = useWide() ? (['draft'] as const) : (['draft', 'halfTyped'] as const);
+  const sentences = kinds.flatMap((kind) =>
     data?.[kind] ? [t.results.attention[kind](data[kind])] : [],
   );
   if (sentences.length === 0) return null;

@@ -1,0 +1,36 @@
+import { mean, pairs } from 'd3-array';
+
+import type { Column } from '../tables/Column';
+import type { ColumnChooser } from '../tables/ColumnChooser';
+import { TREE_WORDS } from './treeWords';
+
+export interface NumberLayout {
+  tree: Column | undefined;
+  stem: Column | undefined;
+  /** How many like trees a row of a tally stands for. */
+  count: Column | undefined;
+}
+
+const shareOfSteps = ({ cells }: Column, fits: (step: number) => boolean): number =>
+  mean(pairs(cells.slice(0, 500).map(Number)), ([a, b]) => Number(fits(b - a))) ?? 0;
+
+/** Counts go up and down, unlike a running number or a plot's total repeated on each of its rows. */
+const looksLikeTally = (column: Column): boolean =>
+  column.numbers.every(Number.isInteger) &&
+  column.quantile(1) > 1 &&
+  shareOfSteps(column, (step) => step === 1) < 0.6 &&
+  (column.quantile(0.5) === 1 || shareOfSteps(column, (step) => step === 0) < 0.6);
+
+export function layOutNumbers(chooser: ColumnChooser): NumberLayout {
+  const { terms, importing: words } = chooser.locale.t;
+  const numbered = (patterns: readonly RegExp[], except?: Column): Column | undefined =>
+    chooser.named(patterns).find((one) => one !== except && /\d/.test(one.examples.join()));
+  const tally = chooser.named(TREE_WORDS.count).find(looksLikeTally);
+  // A list that numbers only its stems means them as trees.
+  const trees = numbered([...TREE_WORDS.tree, ...TREE_WORDS.stem], tally);
+  return {
+    tree: chooser.column(terms.treeNumber, trees),
+    stem: chooser.column(terms.stem, numbered(TREE_WORDS.stem)),
+    count: chooser.column(words.roles.count, tally, tally && words.questions.count),
+  };
+}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SearchField } from '@/components/fields/SearchField';
 import { Column } from '@/components/Flow';
 import { Loaded } from '@/components/Loaded';
+import { LongList } from '@/components/LongList';
 import { Text } from '@/components/Text';
 import { TreeRow } from '@/components/TreeRow';
 import { useLocale } from '@/core/i18n/useLocale';
@@ -58,12 +58,10 @@ export function TreeList({
   return (
     <Loaded query={query}>
       {({ trees, species }) => (
-        <FlashList
+        <LongList
           data={trees}
           extraData={estimates}
           keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={() => trees.length === limit && setLimit(2 * limit)}
           ListHeaderComponent={
             <Column gap="lg" style={styles.above}>

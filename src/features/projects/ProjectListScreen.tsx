@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
+import { LongList } from '@/components/LongList';
 import { Footer, Screen } from '@/components/Screen';
 import { useLocale } from '@/core/i18n/useLocale';
 import { space } from '@/core/theme/tokens';
@@ -55,12 +55,11 @@ export function ProjectListScreen({
           list.length === 0 ? (
             <EmptyState drawing="forest" title={words.emptyTitle} text={words.emptyText} />
           ) : (
-            <FlashList
+            <LongList
               key={columns}
               data={list}
               numColumns={columns}
               keyExtractor={({ id }) => id}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={styles.list}
               renderItem={({ item }) => <ProjectCard project={item} badge={badge(item)} />}
             />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Leaf from 'lucide-react-native/icons/leaf';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -11,6 +10,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import { Column } from '@/components/Flow';
 import { ListRow, RowGroup } from '@/components/ListRow';
 import { Loaded } from '@/components/Loaded';
+import { LongList } from '@/components/LongList';
 import { Notice } from '@/components/Notice';
 import { Footer } from '@/components/Screen';
 import { useLocale } from '@/core/i18n/useLocale';
@@ -74,12 +74,10 @@ function UnitList({
   });
 
   return (
-    <FlashList
+    <LongList
       data={lines}
       keyExtractor={(line) => ('unit' in line ? line.unit.id : line.id)}
       getItemType={(line) => ('unit' in line ? 'unit' : 'plot')}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => ('unit' in item ? <UnitRow {...item} /> : <PlotRow plot={item} />)}
       ListHeaderComponent={
         plots.length > SEARCH_FROM ? (

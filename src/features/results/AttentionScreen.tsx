@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Flow';
 import { Loaded } from '@/components/Loaded';
+import { LongList } from '@/components/LongList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TreeRow } from '@/components/TreeRow';
@@ -46,7 +46,7 @@ function AttentionList({ results }: { results: Results }): ReactElement {
       />
     );
   return (
-    <FlashList
+    <LongList
       data={lines}
       extraData={results}
       getItemType={(line) => typeof line}

@@ -7,6 +7,7 @@ import { readProjectData } from '@/db/projectData';
 import { createProject, deleteProject, readProject, updateProject } from '@/db/projects';
 import { addTree, deleteTree, updateTree } from '@/db/trees';
 import { deleteUnit, saveUnit } from '@/db/units';
+import { LIMITS } from '@/model/limits';
 import { nextName } from '@/model/naming';
 import { PROJECT_DEFAULTS } from '@/model/project';
 
@@ -34,6 +35,25 @@ async function oneTree() {
 test('a project is read back exactly as stored', async () => {
   const { db, data } = await oneTree();
   expect(await db.read((sql) => readProjectData(sql, data.project.id))).toEqual(data);
+});
+
+test('every measurement in range is read back to the last bit', async () => {
+  const any = (range) => fc.double({ ...range, noNaN: true }).map((value) => value + 0);
+  const keys = ['dbhCm', 'heightM', 'merchHeightM', 'lat', 'lon', 'accuracyM'];
+  const trees = fc.array(
+    fc.record(Object.fromEntries(keys.map((key) => [key, any(LIMITS[key])]))),
+    { minLength: 100 },
+  );
+  await holds(
+    fc.asyncProperty(trees, async (values) => {
+      const builder = new ProjectBuilder({ method: 'census' });
+      const unit = builder.unit();
+      values.forEach((tree) => builder.tree(unit, tree));
+      const db = await databaseWith([builder.data]);
+      expect(await db.read((sql) => readProjectData(sql, unit.projectId))).toEqual(builder.data);
+    }),
+    5,
+  );
 });
 
 test('an edit makes a backed-up project dirty, and a failed one changes nothing', async () => {

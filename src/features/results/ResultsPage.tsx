@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ChoiceField } from '@/components/fields/ChoiceField';
@@ -34,9 +34,10 @@ function ResultsBody({
   whole,
   products,
 }: { whole: Results } & Pick<ResultsPageProps, 'products'>): ReactElement {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const [chosenId, setChosenId] = useState('');
-  const [basis, setBasis] = useState<Basis>('perHa');
+  // The headline figures are painted first, and the tables beneath them straight after.
+  const belowFold = useDeferredValue(true, false);
   const measured = whole.units.filter(({ summary }) => summary).map(({ unit }) => unit);
   const unitId = measured.find(({ id }) => id === chosenId)?.id ?? '';
   const results = unitId === '' ? whole : selectUnits(whole, [unitId]);
@@ -74,6 +75,16 @@ function ResultsBody({
       <MeasureTable summary={overall} project={project} />
       <StandFacts summary={overall} project={project} />
       {products(results)}
+      {belowFold && <Breakdowns results={results} />}
+    </Body>
+  );
+}
+
+function Breakdowns({ results }: { results: Results }): ReactElement {
+  const { t, format } = useLocale();
+  const [basis, setBasis] = useState<Basis>('perHa');
+  return (
+    <>
       <ChoiceField
         label={t.results.basis}
         options={[
@@ -84,14 +95,14 @@ function ResultsBody({
         onChange={setBasis}
       />
       {results.units.length > 1 && <UnitTable results={results} basis={basis} />}
-      {overall.liveStems > 0 && (
+      {Boolean(results.overall?.liveStems) && (
         <>
           <DiameterSection results={results} basis={basis} />
           <SpeciesTable results={results} basis={basis} />
           <QualityTable results={results} basis={basis} />
         </>
       )}
-      {project.method === 'plots' && <PlotTable results={results} />}
-    </Body>
+      {results.inventory.project.method === 'plots' && <PlotTable results={results} />}
+    </>
   );
 }

@@ -22,19 +22,35 @@ export async function chooseProjectFile(page: Page, path: string): Promise<void>
   await (await chooser).setFiles(path);
 }
 
-/**
- * Brings a project into the web build through a project file, and ends on the project's screen.
- * The app must be in English. `pictures` holds the JPEG of each photo, by photo id.
- */
-export async function importProject(
-  page: Page,
+/** On a project's Export tab, downloads its project file. Resolves to the file's path. */
+export async function exportProjectFile(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await tap(page, 'Export project file');
+  return (await download).path();
+}
+
+/** The JPEG of each photo, by photo id. */
+type Pictures = ReadonlyMap<string, Uint8Array>;
+
+/** Keeps a project's file on disk for as long as the work runs. */
+export async function withProjectFile<Result>(
   data: ProjectData,
-  pictures?: ReadonlyMap<string, Uint8Array>,
-): Promise<void> {
+  pictures: Pictures | undefined,
+  work: (path: string) => Promise<Result>,
+): Promise<Result> {
   const folder = await mkdtemp(join(tmpdir(), 'stemtally-import-'));
   try {
     const path = join(folder, 'project.stemtally');
     await writeFile(path, await projectFileOf(data, pictures));
+    return await work(path);
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+/** Brings a project into the web build, which must be in English, and ends on the project's screen. */
+export function importProject(page: Page, data: ProjectData, pictures?: Pictures): Promise<void> {
+  return withProjectFile(data, pictures, async (path) => {
     await page.goto('/');
     await openProjectImport(page);
     await chooseProjectFile(page, path);
@@ -42,7 +58,5 @@ export async function importProject(
     const opened = heading(page, data.project.name).and(page.getByRole('heading', { level: 1 }));
     await opened.or(refusal).first().waitFor({ timeout: 180_000 });
     if (!(await opened.isVisible())) throw new Error(await refusal.innerText());
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+  });
 }

@@ -4,6 +4,7 @@ import { backupRecordSchema, type Bundle } from '@/model/bundle';
 import type { ProjectData } from '@/model/projectData';
 
 import type { Database, Sql } from './database';
+import { addMissingOwnSpecies } from './ownSpecies';
 import { insertProjectData, readProjectData } from './projectData';
 import { readProject } from './projects';
 import { columnsOf } from './rows';
@@ -81,9 +82,7 @@ export async function putBundle(
   const syncState = replaced && replaced.syncState !== 'local' ? 'dirty' : 'local';
   await sql.update(projects).set({ baseVersion, syncState }).where(eq(projects.id, projectId));
   if (backupRecord) await sql.insert(backupRecords).values({ ...backupRecord, projectId });
-  for (const species of bundle.species.filter(({ kind }) => kind === 'own')) {
-    await sql.insert(tables.ownSpecies).values(species).onConflictDoNothing();
-  }
+  await addMissingOwnSpecies(sql, bundle.species);
   for (const upload of uploads) {
     await sql.raw(
       `update photos set upload_state = 'uploaded', remote_path = ? where id = ?`,

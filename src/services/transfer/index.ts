@@ -1,4 +1,5 @@
+import { appWindow } from './appWindow';
 import { picker } from './picker';
 import type { TransferServices } from './types';
 
-export const transferServices: TransferServices = { picker };
+export const transferServices: TransferServices = { picker, appWindow };

@@ -1,5 +1,6 @@
 export interface TransferServices {
   picker: FilePicker;
+  appWindow: AppWindow;
 }
 
 export interface PickedFile {
@@ -16,4 +17,16 @@ export type FileKind = 'project' | 'spreadsheet' | 'image';
 export interface FilePicker {
   /** Null when the user cancels. */
   pick: (kind: FileKind) => Promise<PickedFile | null>;
+}
+
+/** Why this window cannot use the device's data: another has it, or the browser cannot store it. */
+export type Obstacle = 'openElsewhere' | 'unsupported';
+
+export interface AppWindow {
+  /** Resolves once this window alone has the device's data, and may open the database. */
+  claim: (listeners: {
+    onObstacle: (obstacle: Obstacle) => void;
+    /** A newer version has been downloaded, and will run from the next start. */
+    onUpdateReady: () => void;
+  }) => Promise<void>;
 }

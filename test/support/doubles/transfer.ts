@@ -1,3 +1,5 @@
+import { appWindow } from '@/services/transfer/appWindow';
+
 /** A file as the picker hands it over. `contents` is bytes or text. */
 export function pickedFile(name, contents) {
   const bytes = new Uint8Array(Buffer.from(contents));
@@ -12,4 +14,4 @@ export function pickedFile(name, contents) {
 /** Hands over these files one after the other, and then acts as if the user cancelled. */
 export const pickerOf = (...files) => ({ files, pick: async () => files.shift() ?? null });
 
-export const transferDoubles = () => ({ picker: pickerOf() });
+export const transferDoubles = () => ({ picker: pickerOf(), appWindow });

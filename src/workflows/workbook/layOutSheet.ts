@@ -1,6 +1,6 @@
 import type { CellObject } from 'xlsx';
 
-import type { Cell, Sheet } from './sheet';
+import { columnLetters, type Cell, type Sheet } from './sheet';
 
 const DATE_FORMAT = 'yyyy-mm-dd hh:mm';
 const DAY_MS = 86_400_000;
@@ -22,10 +22,16 @@ function cellObject(cell: NonNullable<Cell>, format: string | undefined): CellOb
   if (typeof cell === 'number') return { t: 'n', v: cell, z: format };
   if (typeof cell === 'string') return { t: 's', v: writable(cell) };
   if (cell instanceof Date) return { t: 'n', v: dayNumber(cell), z: DATE_FORMAT };
-  return { ...cellObject(cell.value, undefined), z: cell.format ?? format, f: cell.formula };
+  const { value, formula } = cell;
+  return {
+    t: typeof value === 'boolean' ? 'b' : 'n',
+    v: value ?? undefined,
+    z: cell.format ?? format,
+    f: formula,
+  };
 }
 
-function shownLength({ v, z }: CellObject): number {
+function shownLength({ v = '', z }: CellObject): number {
   if (typeof v !== 'number') return String(v).length;
   if (typeof z !== 'string') return Math.min(String(v).length, 11);
   if (z === DATE_FORMAT) return z.length;
@@ -58,6 +64,10 @@ export function layOutSheet(sheet: Sheet): SheetLayout {
         made = cellObject(cell, columns[column]?.format);
         if (typeof cell === 'string') texts.set(cell, made);
         else if (typeof made.z === 'string') formats.add(made.z);
+      }
+      if (made.f?.startsWith('{')) {
+        const address = columnLetters(column) + (grid.length + 1);
+        made = { ...made, f: made.f.slice(1, -1), F: `${address}:${address}` };
       }
       const runsOn = !isTable && made.t === 's' && column === cells.length - 1 && column < 2;
       if (!runsOn) lengths[column] = Math.max(lengths[column] ?? 0, shownLength(made));

@@ -1,8 +1,9 @@
 /** A cell with a number format of its own, or a formula with its cached value. */
 export interface RichCell {
-  value: number | string;
+  /** Null for a formula that gives nothing at present. */
+  value: number | boolean | null;
   format?: string;
-  /** In Excel's English notation, without the leading "=". */
+  /** In Excel's English notation, without the leading "=". In braces for an array formula. */
   formula?: string;
 }
 
@@ -36,3 +37,8 @@ export const decimalsFormat = (digits: number): string =>
   digits === 0 ? '#,##0' : `#,##0.${'0'.repeat(digits)}`;
 
 export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+/** "A" for the column with index 0, "AA" for 26. */
+export const columnLetters = (index: number): string =>
+  (index < 26 ? '' : columnLetters(Math.floor(index / 26) - 1)) +
+  String.fromCharCode(65 + (index % 26));

@@ -67,7 +67,10 @@ export const exporting = {
     `This workbook would have ${count} cells, and the limit here is ${limit}.`,
   tooManyRows: (list: string, count: string, limit: string) =>
     `“${list}” would have ${count} rows, and the limit here is ${limit}.`,
-  splitOffer: 'Include fewer units, or export two files: the summary, and every tree as CSV.',
+  splitOffer: 'You can export two files instead: the summary, and every tree as CSV.',
+  leaveOut: 'Leave out the plots, or some of the units.',
+  rowCount: (count: number) => n(count, 'row', 'rows'),
+  willWithhold: 'The document will withhold volume, biomass and carbon, and say why.',
   split: 'Summary and trees as CSV',
   fewerUnits: 'Choose fewer units',
   printHung:

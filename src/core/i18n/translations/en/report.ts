@@ -45,6 +45,21 @@ export const report = {
     `Volume, biomass and carbon are withheld for the total and for: ${names}.`,
   estimatedShare: (count: string, all: string) =>
     `Heights estimated from diameter: ${count} of ${all}.`,
+  draftsLeftOut: 'Drafts are in no count or figure.',
+  shortTons: 'A ton is a short ton, of 2,000 lb.',
+  abbreviations:
+    'SD: standard deviation between plots. CV: coefficient of variation. SE: standard error. df: degrees of freedom.',
+  withheld: 'A dash stands for a figure that is withheld until every tree has a height.',
+  legend: {
+    measured: 'Measured plot',
+    empty: 'Plot with no trees',
+    planned: 'Planned plot',
+  },
+  positionOf: {
+    plot: 'the plot’s position',
+    tree: 'the tree’s position',
+    point: 'the point’s position',
+  },
   otherSpecies: 'Other species',
   everyOne: 'All',
   captions: {
@@ -67,6 +82,7 @@ export const report = {
     carbon: 'Stock in live trees, above ground',
     map: 'Positions in degrees, WGS 84',
     coefficients: 'Coefficients of each species and their sources',
+    taperModels: 'Taper models of the species',
     curves: 'Height curves used',
   },
   classNote: 'A class includes its lower limit and not its upper one.',
@@ -83,7 +99,7 @@ export const report = {
     design: 'Design and measurement',
     designs: {
       plots:
-        'Trees were measured on fixed-area plots, each expanded by its own horizontal area a. A plot with no trees counts as zero; a plot that was only planned is left out.',
+        'Trees were measured on fixed-area plots, each expanded by its own horizontal area p. A plot with no trees counts as zero; a plot that was only planned is left out.',
       census:
         'Trees were counted in full in each cutting unit. Totals are sums, and means are totals divided by area. A cutting unit not yet started is left out.',
     },
@@ -110,7 +126,7 @@ export const report = {
       'Dry above-ground biomass B comes from volume, basic wood density ρ and the biomass expansion factor. Carbon C is a fixed fraction of it. Roots, dead wood, litter and soil are not included.',
     estimates: 'Means and sampling error',
     unitMean:
-      'A stratum’s mean m is that of its n plots, whose standard deviation is s. Its standard error is corrected for the share of its area A that was sampled.',
+      'A stratum’s mean m is that of its n plots, whose standard deviation is s. Its standard error e is corrected for the share of its area A that was sampled.',
     stratified:
       'The L strata are weighted by their share W of the area covered. Totals are means times area.',
     sampleSize:
@@ -128,7 +144,7 @@ export const report = {
         'The diameter d at height h is interpolated between a bole’s measured points. Without any, it follows from the form factor.',
     },
     bucking: (stump: string) =>
-      `From a stump of ${stump} up to the merchantable height, or else the tip, each product is cut in turn while it fits, longest length first. The rest is waste. A log of length l has Smalian’s volume.`,
+      `From a stump of ${stump} up to the merchantable height, or else the tip, each product is cut in turn while it fits, longest length first. The rest is waste. A log of length ℓ has Smalian’s volume.`,
     references: 'References',
   },
 };

@@ -56,6 +56,7 @@ export const workbook = {
   upperTotal: 'Upper limit of the total',
   degreesOfFreedom: 'Degrees of freedom',
   studentT: 'Student’s t',
+  pilotError: 'Error of the pilots alone',
   targetMet: 'Target met',
   possiblePlots: 'Plots that would cover the area',
   log: 'Log',

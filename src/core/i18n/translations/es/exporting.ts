@@ -69,8 +69,10 @@ export const exporting: Dictionary['exporting'] = {
     `Este libro tendría ${count} celdas, y aquí el límite es ${limit}.`,
   tooManyRows: (list, count, limit) =>
     `«${list}» tendría ${count} filas, y aquí el límite es ${limit}.`,
-  splitOffer:
-    'Incluya menos unidades o exporte dos archivos: el resumen y todos los árboles en CSV.',
+  splitOffer: 'En su lugar puede exportar dos archivos: el resumen y todos los árboles en CSV.',
+  leaveOut: 'Omita las parcelas o algunas de las unidades.',
+  rowCount: (count) => n(count, 'fila', 'filas'),
+  willWithhold: 'El documento no informará volumen, biomasa ni carbono, y dirá por qué.',
   split: 'Resumen y árboles en CSV',
   fewerUnits: 'Elegir menos unidades',
   printHung:

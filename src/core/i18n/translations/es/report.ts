@@ -45,6 +45,21 @@ export const report: Dictionary['report'] = {
   withheldIn: (names) =>
     `No se informan volumen, biomasa ni carbono para el total ni para: ${names}.`,
   estimatedShare: (count, all) => `Alturas estimadas a partir del diámetro: ${count} de ${all}.`,
+  draftsLeftOut: 'Los borradores no entran en ningún conteo ni cifra.',
+  shortTons: '«ton» es la tonelada corta, de 2000 lb.',
+  abbreviations:
+    'DE: desviación estándar entre parcelas. CV: coeficiente de variación. EE: error estándar. gl: grados de libertad.',
+  withheld: 'Un guion indica una cifra pendiente hasta que todo árbol tenga altura.',
+  legend: {
+    measured: 'Parcela medida',
+    empty: 'Parcela sin árboles',
+    planned: 'Parcela planificada',
+  },
+  positionOf: {
+    plot: 'posición de la parcela',
+    tree: 'posición del árbol',
+    point: 'posición del punto',
+  },
   otherSpecies: 'Otras especies',
   everyOne: 'Todas',
   captions: {
@@ -67,6 +82,7 @@ export const report: Dictionary['report'] = {
     carbon: 'Existencias aéreas en árboles vivos',
     map: 'Posiciones en grados, WGS 84',
     coefficients: 'Coeficientes de cada especie y sus fuentes',
+    taperModels: 'Modelos de ahusamiento de las especies',
     curves: 'Curvas de altura utilizadas',
   },
   classNote: 'Cada clase incluye su límite inferior y no el superior.',
@@ -84,7 +100,7 @@ export const report: Dictionary['report'] = {
     design: 'Diseño y medición',
     designs: {
       plots:
-        'Los árboles se midieron en parcelas de superficie fija, cada una expandida según su superficie horizontal a. Una parcela sin árboles cuenta como cero; una solo planificada queda fuera.',
+        'Los árboles se midieron en parcelas de superficie fija, cada una expandida según su superficie horizontal p. Una parcela sin árboles cuenta como cero; una solo planificada queda fuera.',
       census:
         'Los árboles se contaron en su totalidad en cada unidad de corta. Los totales son sumas, y las medias, totales divididos por la superficie. Una unidad de corta sin iniciar queda fuera.',
     },
@@ -111,7 +127,7 @@ export const report: Dictionary['report'] = {
       'La biomasa aérea seca B resulta del volumen, la densidad básica ρ y el factor de expansión de biomasa. El carbono C es una fracción fija de ella. No se incluyen raíces, madera muerta, hojarasca ni suelo.',
     estimates: 'Medias y error de muestreo',
     unitMean:
-      'La media m de un estrato es la de sus n parcelas, cuya desviación estándar es s. Su error estándar se corrige por la fracción muestreada de su superficie A.',
+      'La media m de un estrato es la de sus n parcelas, cuya desviación estándar es s. Su error estándar e se corrige por la fracción muestreada de su superficie A.',
     stratified:
       'Los L estratos se ponderan por su fracción W de la superficie cubierta. Los totales son las medias por la superficie.',
     sampleSize:
@@ -129,7 +145,7 @@ export const report: Dictionary['report'] = {
         'El diámetro d a la altura h se interpola entre los puntos medidos del fuste. Sin ellos, se deduce del factor de forma.',
     },
     bucking: (stump) =>
-      `Desde un tocón de ${stump} hasta la altura comercial, o si no hasta el ápice, se corta cada producto por orden mientras quepa, primero el largo mayor. El resto es residuo. Una troza de largo l tiene el volumen de Smalian.`,
+      `Desde un tocón de ${stump} hasta la altura comercial, o si no hasta el ápice, se corta cada producto por orden mientras quepa, primero el largo mayor. El resto es residuo. Una troza de largo ℓ tiene el volumen de Smalian.`,
     references: 'Referencias',
   },
 };

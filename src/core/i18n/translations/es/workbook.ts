@@ -58,6 +58,7 @@ export const workbook: Dictionary['workbook'] = {
   upperTotal: 'Límite superior del total',
   degreesOfFreedom: 'Grados de libertad',
   studentT: 't de Student',
+  pilotError: 'Error solo de las piloto',
   targetMet: 'Objetivo cumplido',
   possiblePlots: 'Parcelas que cubrirían la superficie',
   log: 'Troza',

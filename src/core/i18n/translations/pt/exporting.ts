@@ -69,7 +69,10 @@ export const exporting: Dictionary['exporting'] = {
     `Esta planilha teria ${count} células, e o limite aqui é ${limit}.`,
   tooManyRows: (list, count, limit) =>
     `“${list}” teria ${count} linhas, e o limite aqui é ${limit}.`,
-  splitOffer: 'Inclua menos unidades ou exporte dois arquivos: o resumo e todas as árvores em CSV.',
+  splitOffer: 'Em vez disso, você pode exportar dois arquivos: o resumo e todas as árvores em CSV.',
+  leaveOut: 'Deixe de fora as parcelas ou algumas das unidades.',
+  rowCount: (count) => n(count, 'linha', 'linhas'),
+  willWithhold: 'O documento vai reter volume, biomassa e carbono, e dizer por quê.',
   split: 'Resumo e árvores em CSV',
   fewerUnits: 'Escolher menos unidades',
   printHung:

@@ -43,6 +43,21 @@ export const report: Dictionary['report'] = {
   onlyUnits: (count, all, names) => `Abrange ${count} das ${all} unidades do projeto: ${names}.`,
   withheldIn: (names) => `Volume, biomassa e carbono ficam retidos para o total e para: ${names}.`,
   estimatedShare: (count, all) => `Alturas estimadas pelo diâmetro: ${count} de ${all}.`,
+  draftsLeftOut: 'Os rascunhos não entram em nenhuma contagem ou valor.',
+  shortTons: '“ton” é a tonelada curta, de 2.000 lb.',
+  abbreviations:
+    'DP: desvio padrão entre parcelas. CV: coeficiente de variação. EP: erro padrão. gl: graus de liberdade.',
+  withheld: 'Um traço indica um valor retido até toda árvore ter altura.',
+  legend: {
+    measured: 'Parcela medida',
+    empty: 'Parcela sem árvores',
+    planned: 'Parcela planejada',
+  },
+  positionOf: {
+    plot: 'posição da parcela',
+    tree: 'posição da árvore',
+    point: 'posição do ponto',
+  },
   otherSpecies: 'Outras espécies',
   everyOne: 'Todas',
   captions: {
@@ -65,6 +80,7 @@ export const report: Dictionary['report'] = {
     carbon: 'Estoque acima do solo nas árvores vivas',
     map: 'Posições em graus, WGS 84',
     coefficients: 'Coeficientes de cada espécie e suas fontes',
+    taperModels: 'Modelos de afilamento das espécies',
     curves: 'Curvas de altura utilizadas',
   },
   classNote: 'Cada classe inclui o limite inferior e não o superior.',
@@ -82,7 +98,7 @@ export const report: Dictionary['report'] = {
     design: 'Delineamento e medição',
     designs: {
       plots:
-        'As árvores foram medidas em parcelas de área fixa, cada uma expandida pela sua área horizontal a. Uma parcela sem árvores conta como zero; uma apenas planejada fica de fora.',
+        'As árvores foram medidas em parcelas de área fixa, cada uma expandida pela sua área horizontal p. Uma parcela sem árvores conta como zero; uma apenas planejada fica de fora.',
       census:
         'As árvores foram contadas integralmente em cada unidade de corte. Os totais são somas, e as médias, totais divididos pela área. Uma unidade de corte não iniciada fica de fora.',
     },
@@ -109,7 +125,7 @@ export const report: Dictionary['report'] = {
       'A biomassa seca acima do solo B resulta do volume, da densidade básica ρ e do fator de expansão de biomassa. O carbono C é uma fração fixa dela. Raízes, madeira morta, serapilheira e solo não estão incluídos.',
     estimates: 'Médias e erro amostral',
     unitMean:
-      'A média m de um estrato é a de suas n parcelas, cujo desvio padrão é s. Seu erro padrão é corrigido pela fração amostrada da sua área A.',
+      'A média m de um estrato é a de suas n parcelas, cujo desvio padrão é s. Seu erro padrão, e, é corrigido pela fração amostrada da sua área A.',
     stratified:
       'Os L estratos são ponderados pela sua fração W da área coberta. Os totais são as médias vezes a área.',
     sampleSize:
@@ -127,7 +143,7 @@ export const report: Dictionary['report'] = {
         'O diâmetro d na altura h é interpolado entre os pontos medidos do fuste. Sem eles, decorre do fator de forma.',
     },
     bucking: (stump) =>
-      `De um toco de ${stump} até a altura comercial, ou então até a ponta, corta-se cada produto em ordem enquanto couber, primeiro o maior comprimento. O resto é resíduo. Uma tora de comprimento l tem o volume de Smalian.`,
+      `De um toco de ${stump} até a altura comercial, ou então até a ponta, corta-se cada produto em ordem enquanto couber, primeiro o maior comprimento. O resto é resíduo. Uma tora de comprimento ℓ tem o volume de Smalian.`,
     references: 'Referências',
   },
 };

@@ -58,6 +58,7 @@ export const workbook: Dictionary['workbook'] = {
   upperTotal: 'Limite superior do total',
   degreesOfFreedom: 'Graus de liberdade',
   studentT: 't de Student',
+  pilotError: 'Erro só das piloto',
   targetMet: 'Meta atingida',
   possiblePlots: 'Parcelas que cobririam a área',
   log: 'Tora',

@@ -1,4 +1,7 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, Paths, type File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Printout } from './types';
 
 /** Another app may read a shared file long after the share sheet has closed, once it has signal. */
 const KEPT_FOR_MS = 3 * 24 * 60 * 60 * 1000;
@@ -15,3 +18,11 @@ export function newOutboxFolder(): Directory {
   folder.create({ idempotent: true });
   return folder;
 }
+
+/** The file system's calls are synchronous, and their failures belong in the promise. */
+export const promised = <Value>(work: () => Value): Promise<Value> => Promise.resolve().then(work);
+
+export const shareable = (file: File, mimeType: string): Printout => ({
+  deliver: () => shareAsync(file.uri, { mimeType }),
+  discard: () => promised(() => file.delete()),
+});

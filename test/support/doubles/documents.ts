@@ -1,3 +1,5 @@
+import { documentCapacity } from '@/services/documents/capacity';
+
 /** Keeps what was handed to the user in `delivered`, as `{ name, mimeType, bytes }`. */
 export function memoryOutbox() {
   const delivered = [];
@@ -16,4 +18,20 @@ export function memoryOutbox() {
   };
 }
 
-export const documentDoubles = () => ({ outbox: memoryOutbox() });
+/** Keeps the jobs that were handed to the user in `delivered`. */
+function memoryPrinter() {
+  const delivered = [];
+  return {
+    delivered,
+    print: async (job) => ({
+      deliver: async () => void delivered.push(job),
+      discard: async () => {},
+    }),
+  };
+}
+
+export const documentDoubles = () => ({
+  outbox: memoryOutbox(),
+  printer: memoryPrinter(),
+  documentCapacity,
+});

@@ -27,7 +27,8 @@ export async function sendFile(
   try {
     await write(file.append);
   } catch (error) {
-    await file.discard();
+    // The first failure is the one to tell the user of.
+    await file.discard().catch(() => undefined);
     throw error;
   }
   await file.deliver();

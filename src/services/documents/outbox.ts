@@ -1,9 +1,10 @@
 import { File } from 'expo-file-system';
 
-import { newOutboxFolder, promised, shareable } from './outboxFolder';
+import { clearOutbox, newOutboxFolder, promised, shareable } from './outboxFolder';
 import type { Outbox } from './types';
 
 export const outbox: Outbox = {
+  clear: () => promised(clearOutbox),
   create: (fileName, mimeType) =>
     promised(() => {
       const file = new File(newOutboxFolder(), fileName);

@@ -10,6 +10,8 @@ export interface OutgoingFile {
 
 export interface Outbox {
   create: (fileName: string, mimeType: string) => Promise<OutgoingFile>;
+  /** Removes the app's own copies of the files that it has handed over. */
+  clear: () => Promise<void>;
 }
 
 export interface PrintJob {

@@ -7,6 +7,7 @@ export function memoryOutbox() {
   return {
     delivered,
     discarded,
+    clear: async () => void delivered.splice(0),
     async create(name, mimeType) {
       const pieces = [];
       return {

@@ -1,4 +1,4 @@
-import { citationsFor } from '@/core/citations';
+import { citationsFor, type Citation } from '@/core/citations';
 import { STUMP_HEIGHT_M } from '@/forestry/taper/bucking';
 import { BREAST_HEIGHT_M } from '@/forestry/tree';
 
@@ -85,13 +85,19 @@ function logs(source: Source): Block[] {
   ];
 }
 
+/** Led by the short name that the coefficients are cited by. */
+const referenceOf = ({ short, full, licence }: Citation): string =>
+  present<string>(!full.startsWith(short) && `${short}:`, full, licence && `(${licence})`).join(
+    ' ',
+  );
+
 /** The methods that this inventory used, in the reader's units. `coefficients` come before the references. */
 export function methodBlocks(source: Source, coefficients: readonly Block[] = []): Block[] {
   const { t, project, sampled } = source;
   const heights = heightMethod(source);
-  const items = citationsFor(source.species.map(({ species }) => species)).map(
-    ({ short, full, licence }) => `${short}: ${full}${licence ? ` (${licence})` : ''}`,
-  );
+  const items = citationsFor(source.species.map(({ species }) => species))
+    .map(referenceOf)
+    .sort();
   const references: Block[] = [heading(t.report.methods.references), { kind: 'list', items }];
   return [
     ...design(source),

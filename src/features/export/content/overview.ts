@@ -37,6 +37,7 @@ export function surveyBlocks({ t, project, results, sampled, plots, species }: S
   const [first, last] = extent(plots, ({ plot, perHa }) =>
     perHa && plot.measuredAt ? new Date(plot.measuredAt) : null,
   );
+  const named = species.filter((row) => row.species.kind !== 'unidentified');
   const intensity = overall && (100 * overall.sampledHa) / overall.areaHa;
   const facts = factsOf(
     [t.terms.method, t.terms.methods[project.method]],
@@ -51,7 +52,7 @@ export function surveyBlocks({ t, project, results, sampled, plots, species }: S
     [t.report.lastPlot, last],
     [t.workbook.liveStems, figure('count', overall?.liveStems)],
     [t.workbook.deadStems, figure('count', overall?.deadStems)],
-    [t.workbook.sheets.species, overall && figure('count', species.length)],
+    [t.workbook.sheets.species, named.length > 0 && figure('count', named.length)],
     [t.results.quadraticMeanDbh, figure('diameter', overall?.quadraticMeanDbhCm)],
     [t.results.meanHeight[project.heightKind], figure('height', overall?.meanHeightM)],
   );

@@ -31,7 +31,7 @@ export const importanceColumns = ({ t }: Source): Columns<Pick<SpeciesRow, Share
 });
 
 /** Each species of live trees, with its figures, its coefficients and where they came from. */
-export function speciesTable(source: Source, rows = source.species): Table {
+export function speciesTable(source: Source): Table {
   const { project } = source;
   const { terms, workbook } = source.t;
   const ratio = (
@@ -44,7 +44,7 @@ export function speciesTable(source: Source, rows = source.species): Table {
   ): Column<SpeciesRow> => [workbook.sourceOf(name), ({ species }) => describe(species)];
   const cited = (one: Origin | null): string | null => one && describeOrigin(one, source);
 
-  return tableOf(rows, {
+  return tableOf(source.species, {
     species: [terms.species, ({ species }) => nameOf(species, source)],
     common: [workbook.commonName, ({ species }) => species.common],
     family: [workbook.family, ({ species }) => species.family],

@@ -3,11 +3,11 @@ import { detailFacts, selectionOf } from '../content/overview';
 import { photoRows } from '../content/placeTables';
 import { hasProducts } from '../content/products';
 import type { Source } from '../content/source';
+import { methodSection } from './methodSection';
 import {
   checkSection,
   mapMarkers,
   mapSection,
-  methodSection,
   plotListSection,
   signatureSection,
   treeListSection,

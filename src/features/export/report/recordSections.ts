@@ -1,14 +1,10 @@
 import { plotMap, type MapMarker } from '@/core/charts/plotMap';
-import { formFactorFor } from '@/forestry/tree';
 import type { Tree } from '@/model/tree';
 
 import { captioned, note, paragraph, present } from '../content/blocks';
 import { checkCountTable } from '../content/checks';
-import { methodBlocks } from '../content/methods';
 import { plotTable } from '../content/placeTables';
-import { hasProducts } from '../content/products';
 import type { Source } from '../content/source';
-import { speciesTable } from '../content/standTables';
 import { treeTable } from '../content/treeTables';
 import { chart, CHART_WIDTH, type ReportBlock } from './report';
 import { withheldNote } from './resultSections';
@@ -48,25 +44,6 @@ export function mapSection(source: Source): ReportBlock[] {
 export function checkSection(source: Source): ReportBlock[] {
   const table = checkCountTable(source);
   return [table.count > 0 ? captioned(undefined, table) : paragraph(source.t.workbook.noFindings)];
-}
-
-export function methodSection(source: Source): ReportBlock[] {
-  const { t, project, species } = source;
-  const ownForm = species.some((row) => formFactorFor(project, row.species).from === 'species');
-  const coefficients = speciesTable(source).only([
-    ...['species', 'woodDensity', 'densityOrigin', 'bef', 'befOrigin', 'formFactor'],
-    ownForm && 'formOrigin',
-  ]);
-  const modelled = species.filter((row) => row.species.taperB1 !== null);
-  const usesModels = hasProducts(source) && project.heightKind === 'total' && modelled.length > 0;
-  const models = speciesTable(source, modelled).only(['species', 'b1', 'b2', 'b3', 'taperOrigin']);
-  return methodBlocks(
-    source,
-    present(
-      species.length > 0 && captioned(t.report.captions.coefficients, coefficients),
-      usesModels && captioned(t.report.captions.taperModels, models),
-    ),
-  );
 }
 
 export function signatureSection({ t, results }: Source): ReportBlock[] {

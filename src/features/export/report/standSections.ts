@@ -3,7 +3,7 @@ import { sort, sum } from 'd3-array';
 import { diameterChart } from '@/core/charts/diameterChart';
 import { heightChart } from '@/core/charts/heightChart';
 import { rankChart } from '@/core/charts/rankChart';
-import { digitsFor, MEASURE_QUANTITY, withUnit } from '@/core/i18n/figures';
+import { digitsFor, MEASURE_QUANTITY, withUnit, type Basis } from '@/core/i18n/figures';
 import { isLatinName, speciesName } from '@/core/i18n/names';
 import {
   standByDiameter,
@@ -23,6 +23,9 @@ import { withheldNote } from './resultSections';
 const CHARTED_SPECIES = 10;
 const SPECIES_ACROSS = 5;
 const CHART_SIZE = { width: CHART_WIDTH, height: 280 };
+
+/** A census is sold by the tree, and a species' figures per hectare are too small to read. */
+const basisOf = ({ sampled }: Source): Basis => (sampled ? 'perHa' : 'total');
 
 /** A class, or with no limits all of them. */
 type ClassRow = StandRow & Partial<DiameterClass>;
@@ -53,6 +56,7 @@ function speciesChart({ t, format, species, results }: Source): ReportBlock | fa
 
 export function speciesSection(source: Source): ReportBlock[] {
   const { t } = source;
+  const basis = basisOf(source);
   const shares = { density: 100, dominance: 100, frequency: 100, importance: 300 };
   const rows = [
     ...sort(source.species, ({ importance }) => -importance),
@@ -70,7 +74,7 @@ export function speciesSection(source: Source): ReportBlock[] {
     ...standColumns(source),
     ...importanceColumns(source),
   }).only([
-    ...(['species', 'common', 'perHa.trees', 'perHa.basalArea', 'total.volume'] as const),
+    ...(['species', 'common', `${basis}.trees`, `${basis}.basalArea`, 'total.volume'] as const),
     ...(['density', 'dominance', 'frequency', 'importance'] as const),
   ]);
   return present<ReportBlock>(
@@ -82,11 +86,10 @@ export function speciesSection(source: Source): ReportBlock[] {
 
 /** Diameter classes down the page, and the species with most basal area across it. */
 function speciesMatrices(source: Source, classes: readonly ClassRow[]): ReportBlock[] {
-  const { t, format, results, classWidthCm, sampled } = source;
+  const { t, format, results, classWidthCm } = source;
   const cells = standBySpeciesAndDiameter(results, classWidthCm);
   const leading = source.species.slice(0, SPECIES_ACROSS).map(({ species }) => species);
-  // A census is sold by the tree, and its figures per hectare are too small to read.
-  const basis = sampled ? 'perHa' : 'total';
+  const basis = basisOf(source);
 
   return present<'trees' | 'volume'>('trees', results.overall?.volume && 'volume').map(
     (measure) => {

@@ -60,6 +60,7 @@ export const report = {
     tree: 'the tree’s position',
     point: 'the point’s position',
   },
+  source: 'Source',
   otherSpecies: 'Other species',
   everyOne: 'All',
   captions: {
@@ -82,7 +83,6 @@ export const report = {
     carbon: 'Stock in live trees, above ground',
     map: 'Positions in degrees, WGS 84',
     coefficients: 'Coefficients of each species and their sources',
-    taperModels: 'Taper models of the species',
     curves: 'Height curves used',
   },
   classNote: 'A class includes its lower limit and not its upper one.',

@@ -60,6 +60,7 @@ export const report: Dictionary['report'] = {
     tree: 'posición del árbol',
     point: 'posición del punto',
   },
+  source: 'Fuente',
   otherSpecies: 'Otras especies',
   everyOne: 'Todas',
   captions: {
@@ -82,7 +83,6 @@ export const report: Dictionary['report'] = {
     carbon: 'Existencias aéreas en árboles vivos',
     map: 'Posiciones en grados, WGS 84',
     coefficients: 'Coeficientes de cada especie y sus fuentes',
-    taperModels: 'Modelos de ahusamiento de las especies',
     curves: 'Curvas de altura utilizadas',
   },
   classNote: 'Cada clase incluye su límite inferior y no el superior.',

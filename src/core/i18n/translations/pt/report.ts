@@ -58,6 +58,7 @@ export const report: Dictionary['report'] = {
     tree: 'posição da árvore',
     point: 'posição do ponto',
   },
+  source: 'Fonte',
   otherSpecies: 'Outras espécies',
   everyOne: 'Todas',
   captions: {
@@ -80,7 +81,6 @@ export const report: Dictionary['report'] = {
     carbon: 'Estoque acima do solo nas árvores vivas',
     map: 'Posições em graus, WGS 84',
     coefficients: 'Coeficientes de cada espécie e suas fontes',
-    taperModels: 'Modelos de afilamento das espécies',
     curves: 'Curvas de altura utilizadas',
   },
   classNote: 'Cada classe inclui o limite inferior e não o superior.',

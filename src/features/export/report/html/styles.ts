@@ -95,13 +95,14 @@ const PANELS = `
 .rule { margin-top: 40pt; padding-top: 2pt; border-top: 0.75pt solid ${text}; font-size: 8pt; color: ${muted}; }`;
 
 const COVER = `
-.top { display: flex; align-items: flex-start; height: 250pt; }
+.cover { display: flex; flex-direction: column; min-height: 640pt; }
+.top { display: flex; flex: 1 0 200pt; align-items: flex-start; }
 .top img { max-width: 150pt; max-height: 70pt; }
 .rings { width: 190pt; height: 190pt; margin-left: auto; fill: none; stroke: ${primary}; }
 .kind { font-size: 13pt; color: ${muted}; }
 h1 { margin: 2pt 0 12pt; padding-bottom: 14pt; border-bottom: 2pt solid; font-size: 30pt; line-height: 1.15; color: ${primary}; }
 .lengthy { font-size: 18pt; }
-.cover dl { columns: 1; min-height: 110pt; margin-top: 8pt; font-size: 11pt; }
+.cover dl { flex-grow: 1; columns: 1; margin-top: 8pt; font-size: 11pt; }
 .cover dl div { justify-content: flex-start; border: 0; }
 .cover dt { flex: 0 0 90pt; }
 .cover dd { text-align: left; }

@@ -1,3 +1,5 @@
+import { max, sum } from 'd3-array';
+
 import type { Written, WrittenTable } from '../writeValues';
 import { element, type Markup } from './markup';
 
@@ -6,14 +8,27 @@ const SHORT_TABLE = 14;
 /** Where the print engine does not repeat a header on each page, it recurs after this many rows. */
 const ROWS_PER_HEADER = 40;
 /** A word this long may be broken, so that it cannot push columns off the page. */
-const LONG_WORD = /\S{20}/;
+const LONG_WORD = /\S{16}/;
 const MANY_COLUMNS = 9;
+/** In characters. */
+const WIDEST_COLUMN = 44;
 
 export const writtenHtml = (written: Written): Markup | string =>
   typeof written === 'string' ? written : element('i', null, written.latin);
 
-const mayBreak = (written: Written): boolean =>
-  LONG_WORD.test(typeof written === 'string' ? written : written.latin);
+const textOf = (written: Written): string =>
+  typeof written === 'string' ? written : written.latin;
+const mayBreak = (written: Written): boolean => LONG_WORD.test(textOf(written));
+
+/** In percent, by what the cells hold. Left alone, a browser would go by the titles, which can wrap. */
+function columnWidths({ headings, rows }: WrittenTable): number[] {
+  const needs = headings.map(({ title }, column) => {
+    const word = max(textOf(title).split(' '), ({ length }) => length)!;
+    const cell = max(rows, (cells) => textOf(cells[column]!).length) ?? 0;
+    return 3 + Math.min(WIDEST_COLUMN, Math.max(word, cell));
+  });
+  return needs.map((need) => (100 * need) / sum(needs));
+}
 
 const classes = (...names: (string | false | undefined)[]): string | false =>
   names.filter(Boolean).join(' ') || false;
@@ -23,14 +38,13 @@ export function tableHtml(
   caption: Markup | null,
   endsInTotal?: boolean,
 ): Markup {
-  // Figures get even columns, whose titles wrap, and names the rest of the width.
-  const share = Math.min(15, 88 / headings.length).toFixed(1);
-  const header = headings.map(({ title, unit, numeric }) =>
+  const widths = columnWidths({ headings, rows });
+  const header = headings.map(({ title, unit, numeric }, column) =>
     element(
       'th',
       {
         class: classes(!numeric && 'text', mayBreak(title) && 'long'),
-        style: numeric && `width: ${share}%`,
+        style: `width: ${widths[column]!.toFixed(1)}%`,
       },
       [
         writtenHtml(title),

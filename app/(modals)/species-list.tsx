@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/FaultScreens';
+export { SpeciesListScreen as default } from '@/features/importing/SpeciesListScreen';

@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@/model/limits';
 import type { PickedFile } from '@/services/transfer/types';
 
 import { readCsv, type RateHeader } from './readCsv';
@@ -26,7 +27,7 @@ export async function readSheets(
   const startsWith = (mark: number[]): boolean => mark.every((byte, at) => bytes[at] === byte);
   if (startsWith(COMPOUND_FILE)) throw unreadable('oldOrLocked');
 
-  const title = file.name.replace(/(.)\.\w+$/, '$1');
+  const title = file.name.replace(/(\S)\.\w+$/, '$1').slice(0, TEXT_LIMITS.name);
   const all = startsWith(ZIP)
     ? await readWorkbook(bytes)
     : [{ name: title, rows: readCsv(bytes, rate) }];

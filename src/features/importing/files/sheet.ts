@@ -15,6 +15,7 @@ export const FILE_LIMITS = {
   megabytes: 50,
   unpackedMegabytes: 300,
   units: 500,
+  plots: 100_000,
   /** As many as a project file or a backup can hold. */
   stems: BUNDLE_LIMITS.trees,
 } as const;

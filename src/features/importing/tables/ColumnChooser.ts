@@ -24,6 +24,8 @@ export class ColumnChooser {
   readonly locale: Locale;
   /** Those that something is taken from. */
   readonly used = new Set<Column>();
+  /** The year on the chosen DBH column, as in DBH_2019. Other columns of that year come first. */
+  visit = '';
   private readonly interview: Interview;
 
   constructor(table: Table, interview: Interview) {
@@ -36,7 +38,9 @@ export class ColumnChooser {
   named(patterns: readonly RegExp[]): Column[] {
     const free = this.table.columns.filter((column) => !this.used.has(column));
     const matches = patterns.flatMap((one) => free.filter((column) => column.isNamed([one])));
-    return [...new Set(matches)].filter(({ cells }) => cells.length > 0);
+    const filled = [...new Set(matches)].filter(({ cells }) => cells.length > 0);
+    const ofVisit = filled.filter(({ header }) => header.phrase.endsWith(this.visit));
+    return ofVisit.length > 0 ? ofVisit : filled;
   }
 
   /** A choice about one column. Its answer is forgotten when another column takes that place. */

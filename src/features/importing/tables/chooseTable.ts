@@ -5,7 +5,7 @@ import { dotted } from '@/core/i18n/names';
 import { FILE_LIMITS, HEAD_ROWS, isBlankRow, isFilled, type Row, type Sheet } from '../files/sheet';
 import { Column, excerpt } from './Column';
 import { ESSENTIAL_RATING, findHeader, NO_HEADER, titlesAt, type ListKind } from './findHeader';
-import { readHeader } from './headers';
+import { inAnyLanguage, readHeader } from './headers';
 import type { Interview } from './Interview';
 
 export interface Table {
@@ -47,8 +47,11 @@ export function chooseTable(sheets: readonly Sheet[], kind: ListKind, interview:
   const lists = found.filter(
     ({ sheet, at, rating }) => rating >= ESSENTIAL_RATING && sheet.rows.length > at + 1,
   );
-  const byName = lists.find(({ sheet }) => kind.sheetNames.includes(sheet.name));
-  const likeliest = byName ?? greatest(lists, ({ rating }) => rating) ?? found[0]!;
+  const byName = lists.find(({ sheet }) => inAnyLanguage(kind.sheetName).includes(sheet.name));
+  const likeliest =
+    byName ??
+    greatest(lists, ({ sheet, rating }) => (rating - ESSENTIAL_RATING) * sheet.rows.length) ??
+    found[0]!;
   const chosen =
     sheets.length === 1
       ? 0

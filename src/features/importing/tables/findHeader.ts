@@ -1,5 +1,7 @@
 import { greatest, max, range } from 'd3-array';
 
+import type { Dictionary } from '@/core/i18n/translations/en';
+
 import {
   cellText,
   FILE_LIMITS,
@@ -18,7 +20,7 @@ export interface ListKind {
   /** A list has a column for one of these. */
   essential: readonly string[];
   /** What its sheet is called in the app's own workbooks. */
-  sheetNames: readonly string[];
+  sheetName: (t: Dictionary) => string;
 }
 
 /** The place of the header in a sheet that has none. */

@@ -1,3 +1,5 @@
+import { LANGUAGES } from '@/core/i18n/locale';
+import type { Dictionary } from '@/core/i18n/translations/en';
 import { nameKey } from '@/workflows/species/spelling';
 
 import { unitIn, withoutUnits, type FileUnit } from './fileUnits';
@@ -39,6 +41,10 @@ export function readHeader(text: string): Header {
     unit: unitIn(spaced(plain)),
   };
 }
+
+/** A word as the app's own workbooks may have it, whatever language they were written in. */
+export const inAnyLanguage = (word: (t: Dictionary) => string): string[] =>
+  Object.values(LANGUAGES).map(({ dictionary }) => word(dictionary));
 
 /** Matches a whole phrase, whether or not its words are run together. */
 export const named = (...alternatives: string[]): RegExp =>

@@ -36,7 +36,12 @@ export function layOutNames(
   vocabulary: Vocabulary<keyof NameLayout> = NAME_WORDS,
 ): NameLayout {
   const choose = (role: keyof NameLayout): Column | undefined =>
-    chooser.column(chooser.locale.t.importing.roles[role], chooser.named(vocabulary[role])[0]);
+    chooser.column(
+      chooser.locale.t.importing.roles[role],
+      chooser
+        .named(vocabulary[role])
+        .find((one) => role !== 'commonName' || /\p{L}/u.test(one.examples.join())),
+    );
   return {
     species: choose('species'),
     genus: choose('genus'),

@@ -60,7 +60,7 @@ function sequels(first: Column, chooser: ColumnChooser): Column[] {
 /** Whether two columns are one measurement, as diameter and girth or in two units. */
 function sameMeasurement(a: Column, b: Column): boolean {
   const ratio = Math.abs(Math.log(a.quantile(0.5) / b.quantile(0.5)));
-  const factors = [Math.PI, 2.54, 10, 100, 100 * Math.PI, 100 / Math.PI];
+  const factors = [Math.PI, 2.54, 3.28, 10, 100, 100 * Math.PI, 100 / Math.PI];
   return factors.some((factor) => Math.abs(ratio - Math.log(factor)) < 0.03);
 }
 
@@ -109,7 +109,11 @@ function layOutHeights(
     guess,
     onlyEstimates
       ? words.questions.estimates(onlyEstimates.name)
-      : rival && !rival.isNamed(merchHeight) && words.questions.height,
+      : guess &&
+          rival &&
+          !rival.isNamed(merchHeight) &&
+          !sameMeasurement(guess, rival) &&
+          words.questions.height,
   );
   const height = measure(column);
   if (!column) return { heightKind: 'total', height, merchHeight: undefined, estimated: undefined };
@@ -138,6 +142,7 @@ export function layOutMeasures(chooser: ColumnChooser): MeasureLayout | null {
   const words = t.importing;
   const column = chooseSizeColumn(chooser);
   if (!column) return null;
+  chooser.visit = seriesOf(column).place.replace(/\D/, '');
 
   const stemMeasure = chooser.about(column, {
     label: t.terms.stemMeasure,
@@ -147,9 +152,7 @@ export function layOutMeasures(chooser: ColumnChooser): MeasureLayout | null {
   });
   const isGirth = stemMeasure === 'girth';
 
-  const allHeights = numeric(chooser, [...totalHeight, ...TREE_WORDS.height, ...merchHeight]);
-  const ofSameVisit = allHeights.filter((one) => seriesOf(one).place === seriesOf(column).place);
-  const heights = ofSameVisit.length > 0 ? ofSameVisit : allHeights;
+  const heights = numeric(chooser, [...totalHeight, ...TREE_WORDS.height, ...merchHeight]);
   const looksAmerican = chooser.table.columns.some(
     ({ header }) => header.unit === 'ft' || header.unit === 'ac' || US_HEADERS.test(header.phrase),
   );

@@ -26,11 +26,21 @@ export function layOutNumbers(chooser: ColumnChooser): NumberLayout {
   const numbered = (patterns: readonly RegExp[], except?: Column): Column | undefined =>
     chooser.named(patterns).find((one) => one !== except && /\d/.test(one.examples.join()));
   const tally = chooser.named(TREE_WORDS.count).find(looksLikeTally);
-  // A list that numbers only its stems means them as trees.
-  const trees = numbered([...TREE_WORDS.tree, ...TREE_WORDS.stem], tally);
+  const stems = numbered(TREE_WORDS.stem);
+  // A list that numbers only its stems, one after another, means them as trees.
+  const runsOn = stems && shareOfSteps(stems, (step) => step === 1) > 0.6;
+  const tree = chooser.column(
+    terms.treeNumber,
+    numbered(TREE_WORDS.tree, tally) ?? (runsOn ? stems : undefined),
+  );
+  // Where no tree has a second row, "Fuste" is the grade of the bole.
+  const hasForks =
+    !tree ||
+    tree.cells.length < (stems?.cells.length ?? 0) ||
+    tree.cells.some((cell, at) => cell === tree.cells[at + 1]);
   return {
-    tree: chooser.column(terms.treeNumber, trees),
-    stem: chooser.column(terms.stem, numbered(TREE_WORDS.stem)),
+    tree,
+    stem: chooser.column(terms.stem, hasForks && stems !== tree ? stems : undefined),
     count: chooser.column(words.roles.count, tally, tally && words.questions.count),
   };
 }

@@ -39,7 +39,10 @@ function layOutPlotSize(chooser: ColumnChooser, inUsUnits: boolean): Measure | u
 
 export function layOutPlaces(chooser: ColumnChooser, inUsUnits: boolean): PlaceLayout {
   const { terms, importing: words } = chooser.locale.t;
-  const unit = chooser.column(words.roles.unit, chooser.named(TREE_WORDS.unit)[0]);
+  const unit = chooser.column(
+    words.roles.unit,
+    chooser.named(TREE_WORDS.unit).find(({ cells }) => !(cells[0] instanceof Date)),
+  );
   const plot = chooser.column(terms.plot, chooser.named(TREE_WORDS.plot)[0]);
 
   // Taking two plots numbered 1 for the same plot would double its figures.

@@ -31,7 +31,9 @@ export function layOutStatus(chooser: ColumnChooser): StatusLayout | undefined {
   const { terms, workbook, importing: words } = chooser.locale.t;
   const { dead, live, status, remarks, notes } = TREE_WORDS;
   const saysDead = ({ counts }: Column): boolean =>
-    [...counts.keys()].some((text) => /^\D/.test(text) && CELL_WORDS.dead.test(nameKey(text)));
+    [...counts.keys()].some(
+      (text) => /^m$/i.test(text) || (/^\D/.test(text) && CELL_WORDS.dead.test(nameKey(text))),
+    );
   const column = chooser.column(
     words.roles.status,
     chooser.named([...dead, ...live, ...status, ...remarks, ...notes]).find(saysDead) ??
@@ -49,7 +51,9 @@ export function layOutStatus(chooser: ColumnChooser): StatusLayout | undefined {
     const known = meansDead(key, column);
     const likely =
       /^(d|m|ds|sd)$|^dead\b/.test(key) || (key === '2' && /cd$/.test(column.header.phrase));
-    const guess = known ?? (likely && !ownPurpose);
+    // Among remarks M is dead, but D is a dominant tree.
+    const isCode = !ownPurpose || key === 'm';
+    const guess = known ?? (likely && isCode);
     if (rank >= MOST_CODES) return guess ? texts : [];
     const isDead = chooser.about(column, {
       label: words.statusCode(column.name, excerpt(texts[0])),
@@ -60,9 +64,7 @@ export function layOutStatus(chooser: ColumnChooser): StatusLayout | undefined {
       guess,
       hint: () => words.rowCount(rows),
       question:
-        known === undefined &&
-        !ownPurpose &&
-        words.questions.status(column.name, excerpt(texts[0])),
+        known === undefined && isCode && words.questions.status(column.name, excerpt(texts[0])),
     });
     return isDead ? texts : [];
   });

@@ -82,7 +82,6 @@ export function readTreeList(layout: TreeLayout, locale: Locale): TreeList {
     (own) => unitArea(own.flatMap(({ entries }) => entries)).value ?? null,
     ({ unit }) => unit,
   );
-  if (units.size > FILE_LIMITS.units) throw pastLimit('units');
 
   const sizeRule = { quantity: 'plotArea', range: LIMITS.plotSizeM2 } as const;
   const plotSize = areaReader(layout.plotSize, sizeRule, locale);
@@ -111,6 +110,7 @@ export function readTreeList(layout: TreeLayout, locale: Locale): TreeList {
     places: listed,
     units,
     hasPlots: layout.plot !== undefined,
+    hasHeights: layout.height !== undefined,
     plotSizeProblem: sizes.find(({ error }) => error)?.error ?? null,
     rows: all.length,
     refused: refusals.map(({ row, text }) => ({ row, text })),

@@ -48,6 +48,7 @@ export interface TreeList extends Pick<Project, 'stemMeasure' | 'heightKind'> {
   /** Each unit's name, with the area that the file gives it. */
   units: Map<string, number | null>;
   hasPlots: boolean;
+  hasHeights: boolean;
   /** Why the file's plot sizes cannot be used, if they cannot. */
   plotSizeProblem: string | null;
   /** Below the header, without blank rows and those `passed` over. */
@@ -62,11 +63,12 @@ export interface TreeList extends Pick<Project, 'stemMeasure' | 'heightKind'> {
   passed: Remark[];
 }
 
-interface Totals {
+export interface Totals {
   stems: number;
   deadStems: number;
   /** Of all stems, live and dead. */
   basalAreaM2: number;
+  dbhSumCm: number;
 }
 
 export function totalsOf(places: readonly { trees: ListedTree[] }[]): Totals {
@@ -75,5 +77,6 @@ export function totalsOf(places: readonly { trees: ListedTree[] }[]): Totals {
     stems: stems.length,
     deadStems: stems.filter(({ details }) => details.dead).length,
     basalAreaM2: fsum(stems, ({ dbhCm }) => basalArea(dbhCm)),
+    dbhSumCm: fsum(stems, ({ dbhCm }) => dbhCm),
   };
 }

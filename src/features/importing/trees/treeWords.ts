@@ -1,5 +1,3 @@
-import { LANGUAGES } from '@/core/i18n/locale';
-
 import type { ListKind } from '../tables/findHeader';
 import { labelled, named, type Vocabulary } from '../tables/headers';
 import { NAME_WORDS } from '../tables/speciesColumns';
@@ -119,12 +117,12 @@ export const TREE_WORDS = {
 export const TREE_LIST: ListKind = {
   vocabulary: TREE_WORDS,
   essential: ['diameter', 'girth'],
-  sheetNames: Object.values(LANGUAGES).map(({ dictionary }) => dictionary.workbook.sheets.trees),
+  sheetName: ({ workbook }) => workbook.sheets.trees,
 };
 
 /** What cells say, as `nameKey` gives them. */
 export const CELL_WORDS = {
-  dead: /^((standing|arvore|arbol) )?(dead|snag|mort[ao]s?|muert[ao]s?|sec[ao])( (standing|tree|em pe|en pie))?$/,
+  dead: /^((standing|arvore|arbol) )?((dead|snag|sec[ao])( (standing|tree|em pe|en pie))?$|(mort[ao]s?|muert[ao]s?|morreu)\b)/,
   live: /^(a|l|v|li|live|alive|living|viv[ao]|normal|ok|healthy|san[ao]|sadi[ao]|good|fair|poor|buen[ao]|boa|bom|regular|mal[ao]|ruim|draft|borrador|rascunho)$/,
   yes: /^(1|x|y|s|t|yes|si|sim|true|verdadero|verdadeiro)$/,
   no: /^(0|n|f|no|nao|false|falso)$/,

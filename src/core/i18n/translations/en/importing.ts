@@ -10,7 +10,7 @@ export const importing = {
   speciesIntroTitle: 'Your species in a spreadsheet',
   speciesIntro:
     'Import an Excel workbook (.xlsx) or a CSV file with a row for each species. Only the name is needed; missing values come from the catalog.',
-  chooseFile: 'Choose a file',
+  chooseFile: 'Choose file',
   reading: 'Reading the file…',
   saving: 'Saving…',
   writing: 'Writing the workbook…',
@@ -34,6 +34,8 @@ export const importing = {
       `The workbook unpacks to more than ${limit} MB. Save the list’s sheet alone, as CSV.`,
     units: (limit: string) =>
       `The list has more than ${limit} units. Check the column chosen for the unit.`,
+    plots: (limit: string) =>
+      `That makes more than ${limit} plots. Check the plot column and the numbers of plots.`,
     stems: (limit: string) =>
       `The project would have more than ${limit} trees, too many to back up or send.`,
   },
@@ -102,6 +104,8 @@ export const importing = {
     unitArea: 'Which column, if any, gives the area of each unit?',
     count: 'Which column, if any, says how many trees a row stands for?',
     status: (name: string, code: string) => `Is a tree with “${code}” in “${name}” live or dead?`,
+    density:
+      'Biomass needs basic density: oven-dry mass over green volume. Which column, if any, holds it?',
     zone: 'The coordinates look like UTM. In which zone (WGS 84) are they?',
   },
   aboutCell: (name: string, text: string, problem: string) => `${name} “${text}”: ${problem}`,
@@ -124,7 +128,7 @@ export const importing = {
     alreadyThere: 'Already in the project.',
     numberThere: (number: number) =>
       `The project already has a tree ${number} there, with another DBH.`,
-    codeTaken: (code: string, name: string) => `The code ${code} belongs to ${name}.`,
+    sameSpecies: (row: number) => `Row ${row} has this species already.`,
   },
   mixedPlotSizes: (name: string) =>
     `“${name}” differs between trees of one plot, as in nested or variable-radius plots. Stemtally gives a plot one size, so its figures per area will not match the file’s.`,
@@ -132,10 +136,17 @@ export const importing = {
   rowNamed: (row: number) => `Row ${row}`,
   rowCount: (count: number) => n(count, 'row', 'rows'),
   into: 'Import into',
+  unitsOfPlots: 'Where their plots are',
+  newUnit: (name: string) => `New: ${name}`,
+  emptyPlotCode: (number: number) => `Empty ${number}`,
   stemsTaken: 'Stems taken',
   deadCount: (count: number) => n(count, 'is dead', 'are dead'),
   liveAndDead: 'Live and dead',
-  meanDbh: 'Quadratic mean DBH',
+  meanDbh: 'Mean DBH',
+  species: 'Species',
+  notSet: 'not set',
+  inFile: (name: string) => `In the file: ${name}`,
+  projectName: 'Project name',
   plots: 'Plots',
   units: 'Units',
   emptyCount: (count: number) => n(count, 'is empty', 'are empty'),
@@ -182,5 +193,6 @@ export const importing = {
     added: 'New',
     updated: 'Updated',
     unchanged: 'Unchanged',
+    refused: 'Not taken',
   },
 };

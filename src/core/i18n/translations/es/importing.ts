@@ -11,7 +11,7 @@ export const importing: Dictionary['importing'] = {
   speciesIntroTitle: 'Sus especies en una hoja de cálculo',
   speciesIntro:
     'Importe un libro de Excel (.xlsx) o un archivo CSV con una fila por especie. Basta con el nombre; los valores que falten se toman del catálogo.',
-  chooseFile: 'Elegir un archivo',
+  chooseFile: 'Elegir archivo',
   reading: 'Leyendo el archivo…',
   saving: 'Guardando…',
   writing: 'Creando el libro…',
@@ -35,6 +35,8 @@ export const importing: Dictionary['importing'] = {
       `El libro ocupa más de ${limit} MB al descomprimirse. Guarde solo la hoja de la lista, como CSV.`,
     units: (limit) =>
       `La lista tiene más de ${limit} unidades. Revise la columna elegida para la unidad.`,
+    plots: (limit) =>
+      `Serían más de ${limit} parcelas. Revise la columna de parcela y el número de parcelas.`,
     stems: (limit) =>
       `El proyecto tendría más de ${limit} árboles, demasiados para respaldarlo o enviarlo.`,
   },
@@ -104,6 +106,8 @@ export const importing: Dictionary['importing'] = {
     unitArea: '¿Qué columna da la superficie de cada unidad, si hay alguna?',
     count: '¿Qué columna dice cuántos árboles representa cada fila, si hay alguna?',
     status: (name, code) => `¿Un árbol con «${code}» en «${name}» está vivo o muerto?`,
+    density:
+      'La biomasa requiere la densidad básica: masa seca al horno sobre volumen verde. ¿Qué columna la tiene, si hay alguna?',
     zone: 'Las coordenadas parecen UTM. ¿En qué zona (WGS 84) están?',
   },
   aboutCell: (name, text, problem) => `${name} «${text}»: ${problem}`,
@@ -125,7 +129,7 @@ export const importing: Dictionary['importing'] = {
       `La fila ${row} también tiene un árbol ${number}, así que este recibe otro número.`,
     alreadyThere: 'Ya está en el proyecto.',
     numberThere: (number) => `El proyecto ya tiene allí un árbol ${number}, con otro DAP.`,
-    codeTaken: (code, name) => `El código ${code} es de ${name}.`,
+    sameSpecies: (row) => `La fila ${row} ya tiene esta especie.`,
   },
   mixedPlotSizes: (name) =>
     `«${name}» varía entre árboles de una misma parcela, como en parcelas concéntricas o de radio variable. Stemtally da un solo tamaño a cada parcela, así que sus cifras por superficie no coincidirán con las del archivo.`,
@@ -133,10 +137,17 @@ export const importing: Dictionary['importing'] = {
   rowNamed: (row) => `Fila ${row}`,
   rowCount: (count) => n(count, 'fila', 'filas'),
   into: 'Importar a',
+  unitsOfPlots: 'Donde están sus parcelas',
+  newUnit: (name) => `Nueva: ${name}`,
+  emptyPlotCode: (number) => `Vacía ${number}`,
   stemsTaken: 'Fustes aceptados',
   deadCount: (count) => n(count, 'está muerto', 'están muertos'),
   liveAndDead: 'Vivos y muertos',
-  meanDbh: 'DAP medio cuadrático',
+  meanDbh: 'DAP medio',
+  species: 'Especies',
+  notSet: 'sin valor',
+  inFile: (name) => `En el archivo: ${name}`,
+  projectName: 'Nombre del proyecto',
   plots: 'Parcelas',
   units: 'Unidades',
   emptyCount: (count) => n(count, 'está vacía', 'están vacías'),
@@ -185,5 +196,6 @@ export const importing: Dictionary['importing'] = {
     added: 'Nuevas',
     updated: 'Actualizadas',
     unchanged: 'Sin cambios',
+    refused: 'No aceptadas',
   },
 };

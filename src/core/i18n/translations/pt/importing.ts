@@ -11,7 +11,7 @@ export const importing: Dictionary['importing'] = {
   speciesIntroTitle: 'Suas espécies em uma planilha',
   speciesIntro:
     'Importe uma planilha do Excel (.xlsx) ou um arquivo CSV com uma linha por espécie. Basta o nome; os valores que faltarem vêm do catálogo.',
-  chooseFile: 'Escolher um arquivo',
+  chooseFile: 'Escolher arquivo',
   reading: 'Lendo o arquivo…',
   saving: 'Salvando…',
   writing: 'Gerando a planilha…',
@@ -35,6 +35,8 @@ export const importing: Dictionary['importing'] = {
       `A planilha passa de ${limit} MB ao ser descompactada. Salve só a aba da lista, como CSV.`,
     units: (limit) =>
       `A lista tem mais de ${limit} unidades. Confira a coluna escolhida para a unidade.`,
+    plots: (limit) =>
+      `Seriam mais de ${limit} parcelas. Confira a coluna de parcela e o número de parcelas.`,
     stems: (limit) =>
       `O projeto teria mais de ${limit} árvores, demais para fazer backup ou enviar.`,
   },
@@ -103,6 +105,8 @@ export const importing: Dictionary['importing'] = {
     unitArea: 'Qual coluna dá a área de cada unidade, se houver?',
     count: 'Qual coluna diz quantas árvores cada linha representa, se houver?',
     status: (name, code) => `Uma árvore com “${code}” em “${name}” está viva ou morta?`,
+    density:
+      'A biomassa exige a densidade básica: massa seca em estufa sobre volume verde. Qual coluna a contém, se houver?',
     zone: 'As coordenadas parecem UTM. Em que fuso (WGS 84 ou SIRGAS 2000) estão?',
   },
   aboutCell: (name, text, problem) => `${name} “${text}”: ${problem}`,
@@ -124,7 +128,7 @@ export const importing: Dictionary['importing'] = {
       `A linha ${row} também tem uma árvore ${number}, então esta recebe outro número.`,
     alreadyThere: 'Já está no projeto.',
     numberThere: (number) => `O projeto já tem ali uma árvore ${number}, com outro DAP.`,
-    codeTaken: (code, name) => `O código ${code} é de ${name}.`,
+    sameSpecies: (row) => `A linha ${row} já tem esta espécie.`,
   },
   mixedPlotSizes: (name) =>
     `“${name}” varia entre árvores da mesma parcela, como em parcelas concêntricas ou de raio variável. O Stemtally dá um só tamanho a cada parcela, então os valores por área não vão bater com os do arquivo.`,
@@ -132,10 +136,17 @@ export const importing: Dictionary['importing'] = {
   rowNamed: (row) => `Linha ${row}`,
   rowCount: (count) => n(count, 'linha', 'linhas'),
   into: 'Importar para',
+  unitsOfPlots: 'Onde estão suas parcelas',
+  newUnit: (name) => `Nova: ${name}`,
+  emptyPlotCode: (number) => `Vazia ${number}`,
   stemsTaken: 'Fustes aceitos',
   deadCount: (count) => n(count, 'está morto', 'estão mortos'),
   liveAndDead: 'Vivos e mortos',
-  meanDbh: 'DAP médio quadrático',
+  meanDbh: 'DAP médio',
+  species: 'Espécies',
+  notSet: 'sem valor',
+  inFile: (name) => `No arquivo: ${name}`,
+  projectName: 'Nome do projeto',
   plots: 'Parcelas',
   units: 'Unidades',
   emptyCount: (count) => n(count, 'está vazia', 'estão vazias'),
@@ -184,5 +195,6 @@ export const importing: Dictionary['importing'] = {
     added: 'Novas',
     updated: 'Atualizadas',
     unchanged: 'Sem alteração',
+    refused: 'Não aceitas',
   },
 };

@@ -18,7 +18,7 @@ interface Mention {
 function mentionsIn({ name = '', source = '', n_agreeing: agreeing = '1' }: CsvRow): Mention[] {
   const weight = DOUBTFUL_LISTS.includes(source) ? 0.5 : Number(agreeing);
   return (source === 'chile_spplist' ? name.replace(/nh/g, 'ñ').replace(/^Nh/, 'Ñ') : name)
-    .replace(/\s*\(.*?\)| spp\./g, '')
+    .replace(/\s*\(.*?\)/g, '')
     .split(/[,;/]/)
     .map((text) => text.trim())
     .filter((text) => nameKey(text) !== '')
@@ -45,23 +45,34 @@ export function names(
   taxonomy: Taxonomy,
   preferred: Map<string, CsvRow[]>,
 ): (entry: string) => Name[] {
+  const ofSpecies = new Set(sources.fia.map((row) => row.common_name));
   const ofGenera = sources.fia
     .filter(({ species }) => species === 'spp.')
-    .map(({ scientific, common_name: name }) => ({ scientific, name, language: 'en' }))
-    .filter(({ scientific = '', name = '' }) => !nameKey(scientific).startsWith(nameKey(name)));
+    .map(({ scientific, common_name: name }) => ({
+      scientific,
+      name: name?.replace(' spp.', ''),
+      language: 'en',
+    }))
+    .filter(
+      ({ scientific = '', name = '' }) =>
+        !nameKey(scientific).startsWith(nameKey(name)) && !ofSpecies.has(name),
+    );
   const common = taxonomy.byEntry([...sources.commonNames, ...ofGenera]);
   const fia = taxonomy.byEntry(sources.fia);
 
   return (entry) => {
     const synonyms = taxonomy.synonyms.get(entry) ?? [];
-    const latin = new Set([entry, ...synonyms].map(nameKey));
+    const latin = new Set(
+      [entry, entry.split(' ')[0], ...synonyms].map((name) => name?.toLowerCase()),
+    );
     const named = (kind: Name['kind'], texts: (string | undefined)[]): Name[] =>
       [...new Set(texts)].flatMap((text) => (text ? [{ text, kind }] : []));
     const inLanguage = (language: NameLanguage): Name[] => {
-      const rows = common
-        .get(entry)
-        ?.filter((row) => row.language === language && !latin.has(nameKey(row.name ?? '')));
-      return named(language, commonNames(rows ?? [], preferred.get(entry)?.[0]?.[language]));
+      const chosen = preferred.get(entry)?.[0]?.[language];
+      const rows = (common.get(entry) ?? []).filter((row) => row.language === language);
+      const vernacular = (name: string): boolean =>
+        name === chosen || !latin.has(name.toLowerCase().replace('-', ' '));
+      return named(language, commonNames(rows, chosen).filter(vernacular));
     };
     return [
       ...named('scientific', [entry]),

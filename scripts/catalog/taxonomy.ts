@@ -30,10 +30,11 @@ const epithetStem = (name: string): string =>
     .replace(/(us|um|is|a|e|i+)$/, '')
     .replace(/[iy]+/g, 'i');
 
-/** A hybrid's trade name, such as "Eucalyptus urograndis", as a row of the synonym list. */
-function aliasInNote({ scientific, note = '' }: CsvRow): CsvRow[] {
-  const synonym = /named (.+) in the article/.exec(note)?.[1];
-  return synonym ? [{ synonym, scientific, ambiguous: 'no' }] : [];
+/** A cross's trade name ("Eucalyptus urograndis") and its parents swapped, as synonym rows. */
+function namesOfCross({ scientific = '', note = '' }: CsvRow): CsvRow[] {
+  const tradeName = /named (.+) in the article/.exec(note)?.[1];
+  const names = tradeName ? [tradeName, scientific.replace(/(\S+) × (\S+)/, '$2 × $1')] : [];
+  return names.map((synonym) => ({ synonym, scientific, ambiguous: 'no' }));
 }
 
 /** Which species there are, and which of them each source's name means. */
@@ -55,7 +56,7 @@ export class Taxonomy {
     const inUse = new Set(current.map(({ scientific }) => nameKey(tidyName(scientific) ?? '')));
     // The flora also lists later homonyms as synonyms: its "Pinus resinosa" is not red pine. So a
     // name that another current list uses is merged only where the epithet shows it to be the same.
-    const merged = [...sources.synonyms, ...sources.publishedForms.flatMap(aliasInNote)].filter(
+    const merged = [...sources.synonyms, ...sources.publishedForms.flatMap(namesOfCross)].filter(
       ({ ambiguous, synonym = '', scientific = '' }) =>
         ambiguous === 'no' &&
         (!inUse.has(nameKey(synonym)) ||

@@ -1,4 +1,4 @@
-import { bisectLeft, bisector, bisectRight, range } from 'd3-array';
+import { bisector, range } from 'd3-array';
 
 import type { Language } from '@/core/i18n/locale';
 import type { Species } from '@/model/species';
@@ -29,6 +29,8 @@ export class Catalog {
   readonly entries: EntryColumns;
   readonly tables: CatalogTables;
   readonly size: number;
+  /** Where each entry's names start in the index, and last where they all end. */
+  private readonly firstNames: Int32Array;
   private readonly entriesById = new Map<string, number | null>();
 
   constructor({ index, entries, tables }: CatalogAsset) {
@@ -36,6 +38,10 @@ export class Catalog {
     this.entries = unpackLists(entries);
     this.tables = tables;
     this.size = this.entries.tier.length;
+    const { owners } = this.index;
+    const firstNames = new Int32Array(this.size + 1).fill(owners.length);
+    for (let name = owners.length - 1; name >= 0; name--) firstNames[owners[name]!] = name;
+    this.firstNames = firstNames;
   }
 
   entryOf(id: string): number | null {
@@ -101,19 +107,17 @@ export class Catalog {
   }
 
   private scientificAt(entry: number): string {
-    return this.index.names[bisectLeft(this.index.owners, entry)]!;
+    return this.index.names[this.firstNames[entry]!]!;
   }
 
   /** The first entry whose id does not sort before this one. */
   private firstFrom(id: string): number {
-    const { owners } = this.index;
-    const byId = bisector((entry: number) => builtInId(this.scientificAt(entry)));
-    return owners[byId.left(owners, id)] ?? this.size;
+    const byId = bisector((name: number) => builtInId(this.index.names[name]!));
+    return byId.left(this.firstNames, id, 0, this.size);
   }
 
   private namesAt(entry: number): Name[] {
-    const { owners } = this.index;
-    const places = range(bisectLeft(owners, entry), bisectRight(owners, entry));
+    const places = range(this.firstNames[entry]!, this.firstNames[entry + 1]!);
     return places.map((name) => nameAt(this.index, name));
   }
 }

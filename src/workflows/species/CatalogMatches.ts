@@ -9,7 +9,8 @@ import { entryTest, type SpeciesFilter } from './speciesFilter';
 /** Fewer letters would bring in whole families while a genus is being typed. */
 const SHORTEST_FAMILY = 4;
 const TIER_COUNT = Object.keys(TIERS).length;
-/** Below that of any name. */
+/** Neither counts for more than any name. */
+const CODE_SCORE = 1;
 const FAMILY_SCORE = 0.5;
 
 /** The catalog entries that match: by a name in the index, or else by six-letter code or by family. */
@@ -27,9 +28,16 @@ export class CatalogMatches {
     this.taken = new Uint8Array(catalog.size);
 
     const word = readings.find((terms) => terms.length === 1)?.[0] ?? [];
-    const coded = word.length === 1 ? catalog.entriesCoded(word[0]!) : [];
-    this.coded = new Set(coded.filter((entry) => matches.scores[entry] === 0));
-    this.coded.forEach((entry) => (matches.scores[entry] = 1));
+    const typed = word.length === 1 ? word[0]! : '';
+    this.coded = new Set(
+      catalog.entriesCoded(typed).filter((entry) => matches.scores[entry] === 0),
+    );
+    for (const entry of this.coded) {
+      matches.found.push(entry);
+      matches.scores[entry] = CODE_SCORE;
+    }
+    const genus = typed === '' ? null : catalog.entryOf(`${typed}-sp`);
+    if (genus !== null) matches.scores[genus] = BEST_SCORE;
 
     const beginnings = word
       .filter(({ length }) => length >= SHORTEST_FAMILY)
@@ -49,21 +57,24 @@ export class CatalogMatches {
   /** By tier, then by score, then by name; those that match only by family come last. */
   ranked(filter: SpeciesFilter): number[] {
     const { catalog, families, taken } = this;
-    const { size } = catalog;
     const { tier, family } = catalog.entries;
-    const { scores } = this.matches;
+    const { found, scores } = this.matches;
+    const relatives = [];
+    for (let entry = 0; families && entry < family.length; entry++) {
+      if (families[family[entry]!] && scores[entry] === 0) relatives.push(entry);
+    }
+
     const passes = entryTest(catalog, filter);
     const piles = Array.from({ length: TIER_COUNT * (BEST_SCORE + 1) }, (): number[] => []);
-    for (let entry = 0; entry < size; entry++) {
+    found.concat(relatives).forEach((entry) => {
+      if (taken[entry] || (passes && !passes(entry))) return;
       const score = scores[entry]!;
-      if (score === 0 && !families?.[family[entry]!]) continue;
-      if (taken[entry] || (passes && !passes(entry))) continue;
       const pile =
         score > 0
           ? (tier[entry]! + 1) * BEST_SCORE - score
           : TIER_COUNT * BEST_SCORE + tier[entry]!;
       piles[pile]!.push(entry);
-    }
+    });
     return ([] as number[]).concat(...piles);
   }
 

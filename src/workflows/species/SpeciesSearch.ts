@@ -60,7 +60,10 @@ export class SpeciesSearch {
 
   find(text: string, filter: SpeciesFilter = {}): Found {
     // A last "x" is a hybrid's sign, whose epithet is still to come.
-    const typed = text.slice(0, TEXT_LIMITS.name).replace(/ x\s*$/i, '');
+    const typed = text
+      .slice(0, TEXT_LIMITS.name)
+      .replace(/ x\s*$/i, '')
+      .replace(/ spp\b/i, ' sp');
     const words = wordsOf(typed).slice(0, MOST_WORDS);
     const asTyped = [words.map((word) => [word])];
     const exact = this.collect(asTyped, filter, false);
@@ -113,12 +116,13 @@ export class SpeciesSearch {
     const builtIn = catalog && new CatalogMatches(catalog, match(catalog.index), readings);
 
     const passes = personalTest(catalog, this.personal, filter);
-    const personal = this.ranked
-      .flatMap(({ species, rank, entry }, place) => {
-        const score = builtIn && entry !== null ? builtIn.take(entry) : local.scores[place]!;
-        return score > 0 && passes(species, entry) ? { species, rank, entry, place, score } : [];
-      })
-      .sort((a, b) => a.rank - b.rank || b.score - a.score || a.place - b.place);
+    const personal: (Ranked & { place: number; score: number })[] = [];
+    this.ranked.forEach(({ species, rank, entry }, place) => {
+      const score = builtIn && entry !== null ? builtIn.take(entry) : local.scores[place]!;
+      if (score > 0 && passes(species, entry))
+        personal.push({ species, rank, entry, place, score });
+    });
+    personal.sort((a, b) => a.rank - b.rank || b.score - a.score || a.place - b.place);
     const entries = builtIn && !filter.only ? builtIn.ranked(filter) : [];
 
     return {

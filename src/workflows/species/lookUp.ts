@@ -5,7 +5,7 @@ import type { Species } from '@/model/species';
 
 import type { Catalog } from './Catalog';
 import { NAME_LANGUAGES, type Name } from './nameIndex';
-import { binomialKey, nameKey } from './spelling';
+import { binomialKey, nameKey, wordsOf } from './spelling';
 
 export interface LookUp {
   /** Null when the name is unknown, or could mean several species. */
@@ -42,6 +42,16 @@ export function speciesLookUp(
   const builtIn = (key: string, kinds: readonly Name['kind'][]): number[] =>
     catalog.entriesNamed(key, kinds);
 
+  // "Pinus" is the genus. So is "Mora", but it is also what people call trees of other genera.
+  const genus = (key: string): Species[] => {
+    const entries = builtIn(`${key} sp`, ['scientific']);
+    const namesakes = entries.length > 0 ? speciesOf(builtIn(key, NAME_LANGUAGES)) : [];
+    return [
+      ...speciesOf(entries),
+      ...namesakes.filter((one) => wordsOf(one.scientific)[0] !== key),
+    ];
+  };
+
   return (name) => {
     const key = nameKey(name);
     const binomial = NOT_A_BINOMIAL.test(name.trim()) ? key : binomialKey(name);
@@ -51,8 +61,7 @@ export function speciesLookUp(
       ['common', () => common.get(key)],
       ['scientific', () => speciesOf(builtIn(key, ['scientific']))],
       ['synonym', () => speciesOf(builtIn(key, ['synonym']))],
-      // A bare "Acacia" is the genus, though some species also go by that name.
-      ['scientific', () => speciesOf(builtIn(`${key} sp`, ['scientific']))],
+      ['scientific', () => genus(key)],
       ['common', () => speciesOf(builtIn(key, NAME_LANGUAGES))],
       ['code', () => speciesOf([...builtIn(key, ['code']), ...catalog.entriesCoded(key)])],
       ['scientific', () => scientific.get(binomial)?.slice(0, 1)],

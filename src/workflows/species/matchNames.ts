@@ -12,8 +12,10 @@ import {
 /** One typed word, as the beginnings of words that it may stand for. */
 export type Term = readonly string[];
 
-/** For each species of an index: how well its best name matches (0: none does), and that name's place. */
 export interface Matches {
+  /** The places of the species that match, in the order of the words that they match by. */
+  found: number[];
+  /** For each species of the index: how well its best name matches (0: none does), and which it is. */
   scores: Uint8Array;
   names: Int32Array;
 }
@@ -44,7 +46,7 @@ const FIT_POINTS = Array.from(
 
 export function noMatches({ owners }: NameIndex): Matches {
   const size = (owners[owners.length - 1] ?? -1) + 1;
-  return { scores: new Uint8Array(size), names: new Int32Array(size).fill(-1) };
+  return { found: [], scores: new Uint8Array(size), names: new Int32Array(size).fill(-1) };
 }
 
 /**
@@ -55,14 +57,14 @@ export function matchNames(
   { names, kinds, owners, words, starts, occurrences }: NameIndex,
   terms: readonly Term[],
   { language, acrossNames }: { language: NameLanguage; acrossNames: boolean },
-  { scores, names: best }: Matches,
+  { found, scores, names: best }: Matches,
 ): void {
-  if (terms.length === 0) scores.fill(POINTS.match);
+  if (terms.length === 0) scores.fill(POINTS.match).forEach((_, owner) => found.push(owner));
   const kindPoints = NAME_KINDS.map((kind) =>
     kind === 'scientific' || kind === language ? POINTS.familiar : 0,
   );
   const wordsFound = new Uint16Array(names.length);
-  const opens = new Uint8Array(names.length);
+  const fits = new Uint8Array(names.length);
 
   let needed = 0;
   terms.forEach((term, place) => {
@@ -75,29 +77,30 @@ export function matchNames(
     ).length;
     const enough = needed;
     const isLast = place === terms.length - 1;
+    const position = (place === 0 ? FIRST_WORD : 0) | (isLast ? LAST_WORD : 0);
     for (const prefix of term) {
       const word = bisectLeft(words, prefix);
       const end = starts[bisectLeft(words, `${prefix}\uffff`, word)]!;
-      const wholeWordEnd = words[word] === prefix ? starts[word + 1]! : 0;
+      const wholeWordEnd = isLast && words[word] === prefix ? starts[word + 1]! : 0;
       for (let at = starts[word]!; at < end; at++) {
         const occurrence = occurrences[at]!;
         const name = occurrence >> PLACE_BITS;
         const owner = owners[name]!;
         const holder = acrossNames ? owner : name;
-        const found = wordsFound[holder]!;
-        if (found < before) continue;
-        if (found < enough) wordsFound[holder] = found + 1;
-        if (place === 0 && occurrence & FIRST_WORD) opens[holder] = FIRST_WORD;
-        if (!isLast || found + 1 < enough) continue;
+        const soFar = wordsFound[holder]!;
+        if (soFar < before) continue;
+        if (soFar < enough) wordsFound[holder] = soFar + 1;
+        const fit = (fits[holder]! |=
+          (occurrence & position) | (at < wholeWordEnd ? WHOLE_WORD : 0));
+        if (!isLast || soFar + 1 < enough) continue;
 
         const kind = kinds[name]!;
-        const fit =
-          opens[holder]! | (occurrence & LAST_WORD) | (at < wholeWordEnd ? WHOLE_WORD : 0);
         const score =
           FIT_POINTS[fit]! +
           kindPoints[kind]! +
           (kind === kinds[name - 1] && owner === owners[name - 1] ? 0 : POINTS.preferred);
         if (score <= scores[owner]!) continue;
+        if (scores[owner] === 0) found.push(owner);
         scores[owner] = score;
         best[owner] = name;
       }

@@ -45,7 +45,8 @@ export function personalTest(
   const ids =
     only && new Set(personal[only].map((one) => (typeof one === 'string' ? one : one.id)));
   const passes = catalog && entryTest(catalog, filter);
-  const families = new Map(catalog?.tables.families.map((family) => [family.name || null, family]));
+  const known = filter.group && catalog?.tables.families.filter(({ name }) => name !== '');
+  const families = new Map(known?.map((family) => [family.name, family]));
   return ({ id, family }, entry) => {
     if (ids && !ids.has(id)) return false;
     return entry === null

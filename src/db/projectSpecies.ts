@@ -42,6 +42,22 @@ export interface SpeciesCopy {
   inUse: boolean;
 }
 
+const HAS_TREES = expression`exists (select 1 from ${trees}
+  where ${trees.projectId} = ${projectSpecies.projectId} and ${trees.speciesId} = ${projectSpecies.id})`.mapWith(
+  Boolean,
+);
+
+/** The ids of the species that any tree is of, those of the last edited project first. */
+export async function listSpeciesInUse(sql: Sql): Promise<string[]> {
+  const rows = await sql
+    .select({ id: projectSpecies.id })
+    .from(projectSpecies)
+    .innerJoin(projects, eq(projects.id, projectSpecies.projectId))
+    .where(HAS_TREES)
+    .orderBy(desc(projects.updatedAt), projectSpecies.scientific);
+  return [...new Set(rows.map(({ id }) => id))];
+}
+
 /** The copies that one project holds, or of one species, or all; last edited project first. */
 export function listCopies(
   sql: Sql,
@@ -52,9 +68,7 @@ export function listCopies(
       projectId: projectSpecies.projectId,
       projectName: projects.name,
       species: columnsOf(projectSpecies, speciesSchema),
-      inUse:
-        expression`exists (select 1 from ${trees} where ${trees.projectId} = ${projectSpecies.projectId}
-        and ${trees.speciesId} = ${projectSpecies.id})`.mapWith(Boolean),
+      inUse: HAS_TREES,
     })
     .from(projectSpecies)
     .innerJoin(projects, eq(projects.id, projectSpecies.projectId))

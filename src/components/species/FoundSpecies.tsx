@@ -9,7 +9,7 @@ import type { Hit } from '@/workflows/species/SpeciesSearch';
 import type { Searching } from '@/workflows/species/useSpeciesSearch';
 
 import { EmptyState } from '../EmptyState';
-import { Column } from '../Flow';
+import { Column, Inline } from '../Flow';
 import { Loaded, Spinner } from '../Loaded';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -23,6 +23,8 @@ interface FoundSpeciesProps {
   advice: string;
   /** A notice above the list. */
   above?: ReactNode;
+  /** Of columns in the rows. */
+  headings?: ReactNode;
   children: (hit: Hit) => ReactElement;
 }
 
@@ -31,6 +33,7 @@ export function FoundSpecies({
   searching,
   advice,
   above,
+  headings,
   children,
 }: FoundSpeciesProps): ReactElement {
   const { t } = useLocale();
@@ -41,6 +44,7 @@ export function FoundSpecies({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [key]);
 
   if (!found) return <Loaded query={stored}>{() => null}</Loaded>;
+  const summary = found.approximate ? t.catalog.closest : t.catalog.speciesCount(found.count);
   const nothing = catalog.isPending ? (
     <Spinner />
   ) : (
@@ -58,13 +62,12 @@ export function FoundSpecies({
           />
         )}
         {found.count > 0 && (
-          <Text aria-live="polite" variant="secondary" tone="muted">
-            {catalog.isPending
-              ? t.common.loading
-              : found.approximate
-                ? t.catalog.closest
-                : t.catalog.speciesCount(found.count)}
-          </Text>
+          <Inline>
+            <Text aria-live="polite" variant="secondary" tone="muted">
+              {catalog.isPending ? t.common.loading : summary}
+            </Text>
+            {headings}
+          </Inline>
         )}
       </Column>
       {found.count === 0 ? (

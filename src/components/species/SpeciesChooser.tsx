@@ -58,7 +58,7 @@ export function SpeciesChooser({ projectId, onPick }: SpeciesChooserProps): Reac
             <Button
               kind={found.count > 0 ? 'secondary' : 'primary'}
               icon={Plus}
-              label={t.catalog.addFieldName(name)}
+              label={t.catalog.addFieldName}
               onPress={() => pick(newFieldName(catalog.data ?? null, db.newId(), name))}
             />
           ) : (

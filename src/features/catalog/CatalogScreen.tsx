@@ -10,16 +10,19 @@ import { FoundSpecies } from '@/components/species/FoundSpecies';
 import { SpeciesQuery } from '@/components/species/SpeciesQuery';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { useLocale } from '@/core/i18n/useLocale';
+import { useWide } from '@/core/theme/useWide';
 import { useSpeciesSearch } from '@/workflows/species/useSpeciesSearch';
 
 import { FavouriteButton } from './FavouriteButton';
 import { FilterChips, type CatalogFilter } from './FilterChips';
 import { speciesHref } from './links';
+import { ValueColumns, ValueHeadings } from './ValueColumns';
 import { writeValues } from './writeValues';
 
 export function CatalogScreen(): ReactElement {
   const locale = useLocale();
   const { t } = locale;
+  const wide = useWide();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<CatalogFilter>({});
   const searching = useSpeciesSearch(text, { filter });
@@ -51,14 +54,20 @@ export function CatalogScreen(): ReactElement {
       <FilterChips filter={filter} onChange={setFilter} />
       <FoundSpecies
         searching={searching}
+        headings={wide && <ValueHeadings />}
         advice={filter.only && !narrowed ? t.catalog.noneYet[filter.only] : t.catalog.tryOwnSpecies}
       >
         {(hit) => (
           <SpeciesRow
             {...hit}
-            note={writeValues(hit.species, locale)}
+            note={wide ? undefined : writeValues(hit.species, locale)}
             onPress={() => router.push(speciesHref(hit.species.id))}
-            actions={<FavouriteButton species={hit.species} />}
+            actions={
+              <>
+                {wide && <ValueColumns species={hit.species} />}
+                <FavouriteButton species={hit.species} />
+              </>
+            }
           />
         )}
       </FoundSpecies>

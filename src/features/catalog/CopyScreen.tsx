@@ -22,11 +22,10 @@ import { useAttempt } from '@/workflows/useAttempt';
 import { useDatabase } from '@/workflows/useDatabase';
 import { useDeletion } from '@/workflows/useDeletion';
 
-import { CoefficientList } from './CoefficientList';
-import { ExampleTree } from './ExampleTree';
 import { FixedFactorNotice } from './FixedFactorNotice';
 import { copyHref } from './links';
 import { NewValuesNotice } from './NewValuesNotice';
+import { SpeciesFigures } from './SpeciesFigures';
 import { useCurrentSpecies, type OpenCopy } from './useProjectSpecies';
 
 /** A species as one project holds it. */
@@ -62,7 +61,7 @@ export function CopyScreen({ project, species, trees, inUse }: OpenCopy): ReactE
       subtitle={dotted(t.terms.treeCount(trees), project.name)}
       back={back}
     >
-      <Body>
+      <Body wide>
         {kind === 'field' && inUse && <Notice text={words.fieldNameNote} />}
         <NewValuesNotice projectId={project.id} copies={[species]} />
         <FixedFactorNotice project={project} />
@@ -76,8 +75,7 @@ export function CopyScreen({ project, species, trees, inUse }: OpenCopy): ReactE
             <ListRow icon={Undo2} title={words.undo} onPress={() => attempt(undoOverrides)} />
           )}
         </RowGroup>
-        <CoefficientList species={species} />
-        <ExampleTree species={species} project={project} />
+        <SpeciesFigures species={species} project={project} />
         {!inUse && kind !== 'unidentified' && (
           <Button kind="quietDanger" label={words.remove} onPress={remove} />
         )}

@@ -66,5 +66,5 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+  chips: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -18,9 +18,8 @@ import { useAttempt } from '@/workflows/useAttempt';
 import { useDatabase } from '@/workflows/useDatabase';
 import { useDeletion } from '@/workflows/useDeletion';
 
-import { CoefficientList } from './CoefficientList';
-import { ExampleTree } from './ExampleTree';
 import { FavouriteButton } from './FavouriteButton';
+import { SpeciesFigures } from './SpeciesFigures';
 import { SpeciesNames } from './SpeciesNames';
 import { useSpecies } from './useSpecies';
 import { UsingProjects } from './UsingProjects';
@@ -65,9 +64,8 @@ function SpeciesPage({
       back="/catalog"
       actions={<FavouriteButton species={species} />}
     >
-      <Body>
-        <CoefficientList species={species} />
-        <ExampleTree species={species} />
+      <Body wide>
+        <SpeciesFigures species={species} />
         <SpeciesNames species={species} facts={facts} />
         <UsingProjects species={species} />
         {own && (

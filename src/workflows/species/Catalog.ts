@@ -30,7 +30,7 @@ export class Catalog {
   readonly tables: CatalogTables;
   readonly size: number;
   /** Where each entry's names start in the index, and last where they all end. */
-  private readonly firstNames: Int32Array;
+  readonly firstNames: Int32Array;
   private readonly entriesById = new Map<string, number | null>();
 
   constructor({ index, entries, tables }: CatalogAsset) {

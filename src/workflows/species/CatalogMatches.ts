@@ -37,7 +37,10 @@ export class CatalogMatches {
       matches.scores[entry] = CODE_SCORE;
     }
     const genus = typed === '' ? null : catalog.entryOf(`${typed}-sp`);
-    if (genus !== null) matches.scores[genus] = BEST_SCORE;
+    if (genus !== null) {
+      matches.scores[genus] = BEST_SCORE;
+      matches.names[genus] = catalog.firstNames[genus]!;
+    }
 
     const beginnings = word
       .filter(({ length }) => length >= SHORTEST_FAMILY)

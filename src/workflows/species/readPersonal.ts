@@ -2,7 +2,7 @@ import { sort } from 'd3-array';
 
 import type { Sql } from '@/db/database';
 import { listOwnSpecies } from '@/db/ownSpecies';
-import { countTreesBySpecies, listCopies, readProjectSpecies } from '@/db/projectSpecies';
+import { countTreesBySpecies, listSpeciesInUse, readProjectSpecies } from '@/db/projectSpecies';
 import type { Species } from '@/model/species';
 
 import type { PersonalSpecies } from './speciesFilter';
@@ -34,11 +34,10 @@ export async function readPersonal(
   sql: Sql,
   projectId: string | undefined,
 ): Promise<Omit<PersonalSpecies, 'recent' | 'favourites'>> {
-  const own = await listOwnSpecies(sql);
-  if (projectId === undefined) {
-    const used = (await listCopies(sql)).filter(({ inUse }) => inUse);
-    return { own, project: [], inUse: used.map(({ species }) => species.id) };
-  }
-  const project = await readCountedSpecies(sql, projectId);
-  return { own, project: project.map(({ species }) => species), inUse: [] };
+  const project = projectId === undefined ? [] : await readCountedSpecies(sql, projectId);
+  return {
+    project: project.map(({ species }) => species),
+    own: await listOwnSpecies(sql),
+    inUse: await listSpeciesInUse(sql),
+  };
 }

@@ -18,7 +18,7 @@ export const catalog = {
   tryFieldName: 'Try fewer letters, or record the tree under a field name and identify it later.',
   tryOwnSpecies: 'Try fewer letters or filters, or add it as a species of your own.',
   notInProject: 'No species of this project has that name.',
-  addFieldName: (name: string) => `Use “${name}” as a field name`,
+  addFieldName: 'Add as a field name',
   fieldNameHint: 'Unknown tree? Type a field name for it.',
   fieldNameNote:
     'This is a field name. Once the trees are identified, replace it with their species.',
@@ -75,6 +75,8 @@ export const catalog = {
     de: 'German',
   },
   coefficients: 'Coefficients',
+  densityShort: 'Density',
+  taperShort: 'Taper',
   befShort: 'BEF',
   formFactorShort: 'Form',
   taper: 'Taper coefficients',

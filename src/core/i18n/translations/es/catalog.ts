@@ -21,7 +21,7 @@ export const catalog: Dictionary['catalog'] = {
     'Pruebe con menos letras, o registre el árbol con un nombre de campo e identifíquelo después.',
   tryOwnSpecies: 'Pruebe con menos letras o filtros, o añádala como especie propia.',
   notInProject: 'Ninguna especie de este proyecto tiene ese nombre.',
-  addFieldName: (name) => `Usar «${name}» como nombre de campo`,
+  addFieldName: 'Añadir como nombre de campo',
   fieldNameHint: '¿Árbol desconocido? Escriba un nombre de campo.',
   fieldNameNote:
     'Es un nombre de campo. Cuando identifique los árboles, reemplácelo por su especie.',
@@ -79,6 +79,8 @@ export const catalog: Dictionary['catalog'] = {
     de: 'Alemán',
   },
   coefficients: 'Coeficientes',
+  densityShort: 'Densidad',
+  taperShort: 'Ahusamiento',
   befShort: 'FEB',
   formFactorShort: 'Forma',
   taper: 'Coeficientes de ahusamiento',

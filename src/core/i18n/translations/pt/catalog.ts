@@ -21,7 +21,7 @@ export const catalog: Dictionary['catalog'] = {
     'Tente com menos letras, ou registre a árvore com um nome de campo e identifique-a depois.',
   tryOwnSpecies: 'Tente com menos letras ou filtros, ou adicione-a como espécie própria.',
   notInProject: 'Nenhuma espécie deste projeto tem esse nome.',
-  addFieldName: (name) => `Usar “${name}” como nome de campo`,
+  addFieldName: 'Adicionar como nome de campo',
   fieldNameHint: 'Árvore desconhecida? Digite um nome de campo.',
   fieldNameNote:
     'Este é um nome de campo. Quando identificar as árvores, substitua-o pela espécie delas.',
@@ -78,6 +78,8 @@ export const catalog: Dictionary['catalog'] = {
     de: 'Alemão',
   },
   coefficients: 'Coeficientes',
+  densityShort: 'Densidade',
+  taperShort: 'Afilamento',
   befShort: 'FEB',
   formFactorShort: 'Forma',
   taper: 'Coeficientes de afilamento',

@@ -23,12 +23,11 @@ export function tidyName(written = ''): string | null {
 export const genusEntry = (name: string): string => `${name.split(' ')[0]} sp.`;
 export const isGenus = (name: string): boolean => name.endsWith(' sp.');
 
-/** An epithet without the ending and spelling that change when a species moves to another genus. */
+/** An epithet without its ending and vowels, which vary with the genus and the speller. */
 const epithetStem = (name: string): string =>
   nameKey(name)
     .replace(/^\S+ /, '')
-    .replace(/(us|um|is|a|e|i+)$/, '')
-    .replace(/[iy]+/g, 'i');
+    .replace(/(us|um|is|os)$|[aeiouy]/g, '');
 
 /** A cross's trade name ("Eucalyptus urograndis") and its parents swapped, as synonym rows. */
 function namesOfCross({ scientific = '', note = '' }: CsvRow): CsvRow[] {

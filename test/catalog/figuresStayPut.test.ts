@@ -5,6 +5,7 @@ import {
   listOwnSpecies,
   saveOwnSpecies,
 } from '@/db/ownSpecies';
+import { readProjectData } from '@/db/projectData';
 import { readProject } from '@/db/projects';
 import {
   countTreesBySpecies,
@@ -15,13 +16,13 @@ import {
   saveCopy,
 } from '@/db/projectSpecies';
 import { updateTree } from '@/db/trees';
+import { computeResults } from '@/forestry/results';
 import { lagsBehind, withoutOverrides, withValues } from '@/model/coefficients';
 import { UNIDENTIFIED } from '@/model/species';
 import { Catalog } from '@/workflows/species/Catalog';
 import { loadCatalog } from '@/workflows/species/loadCatalog';
 import { newOwnSpecies } from '@/workflows/species/newSpecies';
 import { readAsset } from '@/workflows/species/readAsset';
-import { readResults } from '@/workflows/results';
 
 import { databaseWith } from '../../dev/memorySqlite';
 import { ProjectBuilder } from '../../dev/samples/projectBuilder';
@@ -49,7 +50,8 @@ async function twoProjects(species = OWN) {
   const [north, south] = projects.map(({ project: { id }, trees }) => ({
     id,
     trees,
-    biomass: async () => (await db.read((sql) => readResults(sql, id))).BIOMASS,
+    biomass: async () =>
+      computeResults(await db.read((sql) => readProjectData(sql, id))).overall.biomass.total,
     copy: async () => (await db.read((sql) => readProjectSpecies(sql, id))).get(species.id),
     state: async () => (await db.read((sql) => readProject(sql, id))).syncState,
     counts: async () => Object.fromEntries(await db.read((sql) => countTreesBySpecies(sql, id))),

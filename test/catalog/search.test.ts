@@ -7,8 +7,9 @@ import { speciesLookUp } from '@/workflows/species/lookUp';
 import { newFieldName, newOwnSpecies } from '@/workflows/species/newSpecies';
 import { SpeciesSearch } from '@/workflows/species/SpeciesSearch';
 
+import { holds } from '../support/properties';
+
 const NOBODY = { project: [], own: [], recent: [], favourites: [], inUse: [] };
-const RUNS = { seed: 3, numRuns: 150 };
 let catalog;
 beforeAll(async () => {
   catalog = await loadCatalog();
@@ -126,11 +127,10 @@ test('without the catalog, project and own species are still found', () => {
 
 test('any species is found by its name', () => {
   const search = searchFor();
-  fc.assert(
+  holds(
     fc.property(anySpecies(), ({ scientific }) => {
       expect(names(search.find(scientific.toUpperCase()))).toContain(scientific);
     }),
-    RUNS,
   );
 });
 
@@ -143,13 +143,12 @@ test('any species is found despite one typo, unless that spells something else',
     (rest) => rest[1] + rest[0] + rest.slice(2),
   ];
   const longNamed = anySpecies().filter(({ id }) => /^[a-z]{6}/.test(id));
-  fc.assert(
+  holds(
     fc.property(longNamed, fc.nat(4), fc.constantFrom(...typos), ({ scientific }, at, typo) => {
       const found = search.find(scientific.slice(0, at) + typo(scientific.slice(at)));
       fc.pre(found.approximate);
       expect(names(found)).toContain(scientific);
     }),
-    RUNS,
   );
 });
 
@@ -160,9 +159,9 @@ test('any text at all gives hits that can be shown', () => {
     fc.string(),
     fc.constantFrom('a '.repeat(5000), '__proto__', '.*'),
   );
-  fc.assert(
+  holds(
     fc.property(texts, (text) => names(search.find(text), 3).every(Boolean)),
-    { ...RUNS, numRuns: 60 },
+    60,
   );
 });
 

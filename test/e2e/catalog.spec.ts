@@ -21,6 +21,11 @@ const CATALOG_FILE = /\/catalog-\w+\.js/;
 
 const search = (page, words) => field(page, 'Find a species').fill(words);
 
+async function filter(page, chip, option) {
+  await tap(page, chip);
+  await answer(page, option);
+}
+
 /** One tree of 30 cm and 20 m, of an own species with density 0.5 and BEF 1.3. */
 async function importStand(page, name) {
   const builder = new ProjectBuilder({ name });
@@ -55,19 +60,19 @@ test('the catalog is searched, filtered and scrolled, and a species shows its so
   await expectAccessible(page);
 
   await page.reload();
-  await tick(page, 'Favourites');
+  await filter(page, 'Show', 'Favourites');
   await expect(text(page, /^1 species/)).toBeVisible();
-  await tick(page, 'Conifer');
+  await filter(page, 'Group', 'Conifer');
   await expect(heading(page, 'No species found')).toBeVisible();
   await tick(page, 'Favourites');
+  await answer(page, 'All');
   await page.setViewportSize(DESK);
   await button(page, /^Abies alba/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 100_000);
     await expect(button(page, /^Widdringtonia sp\./)).toBeAttached({ timeout: 300 });
   }).toPass({ intervals: [0] });
-  await tap(page, 'Region');
-  await answer(page, 'Europe');
+  await filter(page, 'Region', 'Europe');
   await expect(button(page, /^Abies alba/)).toBeInViewport();
   await expectAccessible(page);
 
@@ -110,7 +115,7 @@ test('a built-in species is copied, checked, edited and deleted', async ({ page 
   await expect(heading(page, 'Tectona grandis')).toBeVisible();
   await expect(text(page, 'Your value')).toHaveCount(0);
   await tap(page, 'Back');
-  await tick(page, 'Mine');
+  await filter(page, 'Show', 'Mine');
   await expect(text(page, 'copy a built-in one')).toBeVisible();
 });
 
@@ -186,8 +191,9 @@ test('an unknown tree gets a field name without being lost, and its species late
   await expect(button(page, /^corteza roja/)).toHaveCount(0);
   await tap(page, 'Back');
   await expect(heading(page, 'Test A')).toBeVisible();
+  await tap(page, 'Back');
   await openTab(page, 'Catalog');
-  await tick(page, 'In use');
+  await filter(page, 'Show', 'In use');
   await expect(text(page, /^1 species/)).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { range } from 'd3-array';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import type { Searching } from '@/workflows/species/useSpeciesSearch';
 import { EmptyState } from '../EmptyState';
 import { Column, Inline } from '../Flow';
 import { Loaded, Spinner } from '../Loaded';
+import { LongList } from '../LongList';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
@@ -73,13 +74,11 @@ export function FoundSpecies({
       {found.count === 0 ? (
         nothing
       ) : (
-        <FlashList
+        <LongList
           ref={list}
           data={range(Math.min(rows, found.count))}
           extraData={found}
           renderItem={({ item }) => (item < found.count ? children(found.at(item)) : null)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReachedThreshold={4}
           onEndReached={() => rows < found.count && setGrown({ key, rows: 4 * rows })}
         />

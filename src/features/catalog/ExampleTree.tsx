@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Section } from '@/components/Card';
 import { Chart } from '@/components/charts/Chart';
@@ -52,11 +53,13 @@ export function ExampleTree({
             />
           ))}
         </Inline>
-        <Chart
-          label={t.taper.profile}
-          height={260}
-          draw={(size) => stemChart({ profile }, size, locale)}
-        />
+        <View style={styles.stem}>
+          <Chart
+            label={t.taper.profile}
+            height={280}
+            draw={(size) => stemChart({ profile }, size, locale)}
+          />
+        </View>
         <Text variant="secondary" tone="muted" align="center">
           {dotted(t.taper.profile, t.taper.profiles[profile.kind])}
         </Text>
@@ -64,3 +67,5 @@ export function ExampleTree({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ stem: { width: '100%', maxWidth: 320, alignSelf: 'center' } });

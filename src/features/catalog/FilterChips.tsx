@@ -18,31 +18,28 @@ interface FilterChipsProps {
 
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
   const { catalog } = useLocale().t;
-  const { region } = filter;
-  const oneOf = (key: 'only' | 'group', labels: Record<string, string>): ReactElement[] =>
-    optionsFrom(labels).map(({ value, label }) => (
+  const chip = (
+    key: keyof CatalogFilter,
+    labels: Record<string, string>,
+    message?: string,
+  ): ReactElement => {
+    const current = filter[key];
+    const title = catalog.filters[key];
+    const ask = async (): Promise<void> => {
+      const options = [{ value: undefined, label: catalog.all }, ...optionsFrom(labels)].map(
+        (option) => ({ key: option, label: option.label, selected: option.value === current }),
+      );
+      const chosen = await choose({ title, message, options });
+      if (chosen) onChange({ ...filter, [key]: chosen.value });
+    };
+    return (
       <Chip
-        key={value}
-        label={label}
-        selected={filter[key] === value}
-        onPress={() => onChange({ ...filter, [key]: filter[key] === value ? undefined : value })}
+        icon={ChevronDown}
+        label={labels[current ?? ''] ?? title}
+        selected={current && true}
+        onPress={() => void ask()}
       />
-    ));
-  const chooseRegion = async (): Promise<void> => {
-    const options = [
-      { value: undefined, label: catalog.allRegions },
-      ...optionsFrom(catalog.regions),
-    ];
-    const chosen = await choose({
-      title: catalog.region,
-      message: catalog.regionsNote,
-      options: options.map((option) => ({
-        key: option,
-        label: option.label,
-        selected: option.value === region,
-      })),
-    });
-    if (chosen) onChange({ ...filter, region: chosen.value });
+    );
   };
   return (
     <ScrollView
@@ -52,19 +49,14 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {oneOf('only', catalog.only)}
-      <Chip
-        icon={ChevronDown}
-        label={region ? catalog.regions[region] : catalog.region}
-        selected={region && true}
-        onPress={() => void chooseRegion()}
-      />
-      {oneOf('group', catalog.groups)}
+      {chip('only', catalog.only)}
+      {chip('group', catalog.groups)}
+      {chip('region', catalog.regions, catalog.regionsNote)}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },
+  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
+import { dotted } from '@/core/i18n/names';
 import { useLocale } from '@/core/i18n/useLocale';
 import { followSpecies } from '@/db/projectSpecies';
 import { following, lagsBehind } from '@/model/coefficients';
@@ -34,12 +35,11 @@ export function NewValuesNotice({ projectId, copies }: NewValuesNoticeProps): Re
   if (changes.length === 0) return null;
 
   const follow = async (): Promise<void> => {
+    const written = (species: Species): string =>
+      dotted(species.scientific, species.common, writeValues(species, locale));
     const listed = changes
       .slice(0, MOST_LISTED)
-      .map(
-        ({ copy, current }) =>
-          `${current.scientific}\n${writeValues(copy, locale)}\n→ ${writeValues(following(copy, current), locale)}`,
-      );
+      .map(({ copy, current }) => `${written(copy)}\n→ ${written(following(copy, current))}`);
     const message = [
       catalog.takeNewMessage,
       ...listed,

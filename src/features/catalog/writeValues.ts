@@ -23,9 +23,9 @@ export function writeValues(species: Species, locale: Locale): string {
   const { densityTm3, bef, formFactor } = species;
   return dotted(
     format.brief('density', densityTm3),
-    unbroken(`${t.catalog.befShort} ${format.brief('ratio', bef)}`),
+    unbroken(`${t.catalog.befShort} ${format.brief('ratio', bef, 3)}`),
     formFactor !== null &&
-      unbroken(`${t.catalog.formFactorShort} ${format.brief('ratio', formFactor)}`),
+      unbroken(`${t.catalog.formFactorShort} ${format.brief('ratio', formFactor, 3)}`),
     writeTaper(species, locale, 2),
   );
 }

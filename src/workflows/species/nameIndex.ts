@@ -37,16 +37,19 @@ export const PLACE_BITS = 2;
 export function indexNames(species: readonly (readonly Name[])[]): NameIndex {
   const all = species.flat();
   const byWord = new Map<string, number[]>();
-  all.forEach(({ text }, name) => {
-    wordsOf(text).forEach((word, place, { length }) => {
+  all.forEach(({ text, kind }, name) => {
+    const add = (word: string, position: number): void => {
       const list = byWord.get(word) ?? [];
-      list.push(
-        (name << PLACE_BITS) |
-          (place === 0 ? FIRST_WORD : 0) |
-          (place === length - 1 ? LAST_WORD : 0),
-      );
+      list.push((name << PLACE_BITS) | position);
       byWord.set(word, list);
-    });
+    };
+    const own = wordsOf(text);
+    own.forEach((word, place) =>
+      add(word, (place === 0 ? FIRST_WORD : 0) | (place === own.length - 1 ? LAST_WORD : 0)),
+    );
+    // Botanists write "Weiß-Tanne" for what everyone else spells as one word.
+    if (kind === 'de' && own.length === 2 && text.includes('-'))
+      add(own.join(''), FIRST_WORD | LAST_WORD);
   });
   const words = [...byWord.keys()].sort();
   const lists = words.map((word) => byWord.get(word)!);

@@ -1,4 +1,3 @@
 /** The file is part of the phone's bundle, and is evaluated only when this first runs. */
 export const readAsset = (): Promise<unknown> =>
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   Promise.resolve().then((): unknown => require('../../../assets/catalog.json'));

@@ -25,7 +25,7 @@ export const catalog = {
   synonymNamed: (name: string) => `syn. ${name}`,
   favouriteNamed: (name: string) => `Favourite: ${name}`,
   kinds: {
-    builtIn: 'Built in, read-only',
+    builtIn: 'Read-only',
     own: 'Mine',
     field: 'Field name',
     unidentified: 'Default values',
@@ -44,8 +44,12 @@ export const catalog = {
     conifer: 'Conifer',
     broadleaf: 'Broadleaf',
   },
-  region: 'Region',
-  allRegions: 'All regions',
+  filters: {
+    only: 'Show',
+    group: 'Group',
+    region: 'Region',
+  },
+  all: 'All',
   regionsNote: 'Where the sources record a species, native or planted. Many have no region.',
   regions: {
     northAmerica: 'North America',

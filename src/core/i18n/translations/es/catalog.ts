@@ -28,7 +28,7 @@ export const catalog: Dictionary['catalog'] = {
   synonymNamed: (name) => `sin. ${name}`,
   favouriteNamed: (name) => `Favorita: ${name}`,
   kinds: {
-    builtIn: 'Incorporada, solo lectura',
+    builtIn: 'Solo lectura',
     own: 'Propia',
     field: 'Nombre de campo',
     unidentified: 'Valores predeterminados',
@@ -47,8 +47,12 @@ export const catalog: Dictionary['catalog'] = {
     conifer: 'Conífera',
     broadleaf: 'Latifoliada',
   },
-  region: 'Región',
-  allRegions: 'Todas las regiones',
+  filters: {
+    only: 'Mostrar',
+    group: 'Grupo',
+    region: 'Región',
+  },
+  all: 'Todas',
   regionsNote:
     'Donde las fuentes registran la especie, nativa o plantada. Muchas no tienen región.',
   regions: {

@@ -28,7 +28,7 @@ export const catalog: Dictionary['catalog'] = {
   synonymNamed: (name) => `sin. ${name}`,
   favouriteNamed: (name) => `Favorita: ${name}`,
   kinds: {
-    builtIn: 'Do aplicativo, somente leitura',
+    builtIn: 'Só leitura',
     own: 'Própria',
     field: 'Nome de campo',
     unidentified: 'Valores padrão',
@@ -47,8 +47,12 @@ export const catalog: Dictionary['catalog'] = {
     conifer: 'Conífera',
     broadleaf: 'Folhosa',
   },
-  region: 'Região',
-  allRegions: 'Todas as regiões',
+  filters: {
+    only: 'Mostrar',
+    group: 'Grupo',
+    region: 'Região',
+  },
+  all: 'Todas',
   regionsNote: 'Onde as fontes registram a espécie, nativa ou plantada. Muitas não têm região.',
   regions: {
     northAmerica: 'América do Norte',

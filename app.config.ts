@@ -26,6 +26,30 @@ const config: ExpoConfig = {
     },
     // With it on, the back gesture can close the app in place of the screen.
     predictiveBackGestureEnabled: false,
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'RECORD_AUDIO',
+    ].map((name) => `android.permission.${name}`),
+  },
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Stemtally usa la cámara para fotografiar parcelas, árboles y puntos de campo.',
+        NSLocationWhenInUseUsageDescription:
+          'Stemtally usa su ubicación para situar parcelas, árboles y fotos en el mapa.',
+      },
+    },
+    pt: {
+      ios: {
+        NSCameraUsageDescription:
+          'O Stemtally usa a câmera para fotografar parcelas, árvores e pontos de campo.',
+        NSLocationWhenInUseUsageDescription:
+          'O Stemtally usa sua localização para situar parcelas, árvores e fotos no mapa.',
+      },
+    },
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [

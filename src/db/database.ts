@@ -27,10 +27,14 @@ interface DatabaseOptions {
   starterProducts: readonly Omit<Product, 'id'>[];
 }
 
-// A rollback journal with full syncs, SQLite's default, survives a flat battery; the cache holds
-// a 100,000-tree project.
-const SESSION_SETTINGS =
-  'pragma foreign_keys = on; pragma synchronous = full; pragma cache_size = -65536';
+// A synced rollback journal survives a flat battery, and works in the browser, which has no WAL.
+// The cache, 64 MB, holds a project of 100,000 trees.
+const SESSION_SETTINGS = `
+  pragma foreign_keys = on;
+  pragma journal_mode = truncate;
+  pragma synchronous = full;
+  pragma temp_store = memory;
+  pragma cache_size = -65536`;
 
 function withDrizzle(connection: SqlConnection): Sql {
   const orm = drizzle(async (text, params: SqlValue[], method) => {

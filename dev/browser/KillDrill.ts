@@ -6,7 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
-import type { Bundle } from '@/model/bundle';
+import { bundleFrom, type Bundle, type BundleJson } from '@/model/bundle';
 
 import { noisePicture, photographed, type Photographed } from '../samples/photographed';
 import { ProjectBuilder } from '../samples/projectBuilder';
@@ -130,7 +130,10 @@ export class KillDrill {
     await absent.or(button(page, 'Export project file')).waitFor();
     if (await absent.isVisible()) return null;
     const files = unzipSync(await readFile(await exportProjectFile(page)));
-    return { files, bundle: JSON.parse(strFromU8(files['project.json']!)) as Bundle };
+    return {
+      files,
+      bundle: bundleFrom(JSON.parse(strFromU8(files['project.json']!)) as BundleJson),
+    };
   }
 
   private async deleteIncoming(): Promise<void> {

@@ -10,7 +10,7 @@ const BINOMIAL = /^([A-Z][a-z-]+)(?: ([x×] |×)?([a-z][a-z-]+)(?: [x×] ([a-z-]
 const NO_GENUS = ['Tree', 'Family', 'Unknown', 'Unidentified'];
 
 /** A source's name as the catalog spells it: a species or "Genus sp.", without author or variety. */
-export function tidyName(written = ''): string | null {
+function tidyName(written = ''): string | null {
   const plain = written.normalize('NFD').replace(/\p{M}/gu, '');
   const [, genus, hybrid, epithet = 'sp', otherParent] = BINOMIAL.exec(plain) ?? [];
   if (!genus || NO_GENUS.includes(genus)) return null;

@@ -42,7 +42,7 @@ export async function addMissingOwnSpecies(sql: Sql, species: readonly Species[]
 
 /** Refuses, naming the projects, while any tree is of this species. */
 export async function checkUnused(sql: Sql, id: string): Promise<void> {
-  const users = (await listCopies(sql, { speciesId: id })).filter(({ inUse }) => inUse);
+  const users = (await listCopies(sql, id)).filter(({ inUse }) => inUse);
   if (users.length === 0) return;
   const list = users.map(({ projectName }) => `• ${projectName}`).join('\n');
   throw new Refusal('speciesInUse', ({ t }) => `${t.catalog.deletionBlocked}\n\n${list}`);
@@ -51,7 +51,7 @@ export async function checkUnused(sql: Sql, id: string): Promise<void> {
 export function deleteOwnSpecies(db: Database, id: string): Promise<void> {
   return db.write(async (sql) => {
     await checkUnused(sql, id);
-    for (const { projectId } of await listCopies(sql, { speciesId: id })) {
+    for (const { projectId } of await listCopies(sql, id)) {
       await dropUnusedCopy(sql, projectId, id);
       await markEdited(db, sql, projectId);
     }

@@ -58,11 +58,8 @@ export async function listSpeciesInUse(sql: Sql): Promise<string[]> {
   return [...new Set(rows.map(({ id }) => id))];
 }
 
-/** The copies that one project holds, or of one species, or all; last edited project first. */
-export function listCopies(
-  sql: Sql,
-  { projectId, speciesId }: { projectId?: string; speciesId?: string } = {},
-): PromiseLike<SpeciesCopy[]> {
+/** Every project's copies, or those of one species; the last edited project's first. */
+export function listCopies(sql: Sql, speciesId?: string): PromiseLike<SpeciesCopy[]> {
   return sql
     .select({
       projectId: projectSpecies.projectId,
@@ -72,12 +69,7 @@ export function listCopies(
     })
     .from(projectSpecies)
     .innerJoin(projects, eq(projects.id, projectSpecies.projectId))
-    .where(
-      and(
-        projectId === undefined ? undefined : eq(projectSpecies.projectId, projectId),
-        speciesId === undefined ? undefined : eq(projectSpecies.id, speciesId),
-      ),
-    )
+    .where(speciesId === undefined ? undefined : eq(projectSpecies.id, speciesId))
     .orderBy(desc(projects.updatedAt), projectSpecies.scientific);
 }
 

@@ -58,6 +58,8 @@ test('the catalog is searched, filtered and scrolled, and a species shows its so
   await expect(text(page, 'No exact match')).toBeVisible();
   await tick(page, 'Favourite: Eucalyptus grandis');
   await expectAccessible(page);
+  await search(page, 'euc');
+  await expect(button(page, /^Eucalyptus/).first()).toContainText('Eucalyptus grandis');
 
   await page.reload();
   await filter(page, 'Show', 'Favourites');

@@ -14,7 +14,7 @@ import { copyHref } from './links';
 
 async function readUses(sql: Sql, speciesId: string): Promise<(SpeciesCopy & { trees: number })[]> {
   const uses = [];
-  for (const copy of await listCopies(sql, { speciesId })) {
+  for (const copy of await listCopies(sql, speciesId)) {
     const trees = (await countTreesBySpecies(sql, copy.projectId)).get(speciesId);
     if (trees !== undefined) uses.push({ ...copy, trees });
   }

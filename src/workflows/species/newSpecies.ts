@@ -4,7 +4,7 @@ import type { Catalog } from './Catalog';
 import { wordsOf } from './spelling';
 
 /** The "Genus sp." entry for a name's first word. */
-export const genusOf = (catalog: Catalog | null, name: string): Species | null =>
+const genusOf = (catalog: Catalog | null, name: string): Species | null =>
   catalog?.byId(`${wordsOf(name)[0] ?? ''}-sp`, 'en') ?? null;
 
 /** An own species with its genus's family, density and BEF, or the defaults for an unknown genus. */

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useLocale } from '@/core/i18n/useLocale';
 import { useSpeciesMarks } from '@/stores/speciesMarks';
@@ -22,14 +23,27 @@ export interface Searching {
   stored: UseQueryResult<unknown>;
 }
 
+type Marks = ReturnType<typeof useSpeciesMarks.getState>;
+
+/** The marks as they were when this search came into view, so that a row stays put when starred. */
+function useSteadyMarks(key: string): Marks {
+  const focused = useIsFocused();
+  const [marks, setMarks] = useState(useSpeciesMarks.getState);
+  useEffect(() => {
+    void useSpeciesMarks.loaded.then(() => setMarks(useSpeciesMarks.getState()));
+  }, [key, focused]);
+  return marks;
+}
+
 export function useSpeciesSearch(
   text: string,
   { projectId, filter }: { projectId?: string; filter?: SpeciesFilter },
 ): Searching {
   const locale = useLocale();
-  const marks = useSpeciesMarks();
+  const key = JSON.stringify([text, filter]);
   const catalog = useCatalog();
   const stored = useStored(['personalSpecies', projectId], (sql) => readPersonal(sql, projectId));
+  const marks = useSteadyMarks(key);
   const search = useMemo(
     () =>
       stored.data && new SpeciesSearch(catalog.data ?? null, { ...stored.data, ...marks }, locale),
@@ -39,7 +53,7 @@ export function useSpeciesSearch(
   return {
     found,
     taken: search?.has(text) ?? false,
-    key: JSON.stringify([text, filter]),
+    key,
     catalog,
     stored,
   };

@@ -17,23 +17,21 @@ import { DiameterSection, QualityTable, SpeciesTable } from './StandTables';
 
 interface ResultsPageProps {
   projectId: string;
-  /** Volume by product, for the units on show. */
-  products: (results: Results) => ReactNode;
+  /** What other features add for the units on show, such as volume by product. */
+  extras: (results: Results) => ReactNode;
 }
 
-export function ResultsPage({ projectId, products }: ResultsPageProps): ReactElement {
+export function ResultsPage({ projectId, extras }: ResultsPageProps): ReactElement {
   const query = useResults(projectId);
   return (
-    <Loaded query={query}>
-      {(results) => <ResultsBody whole={results} products={products} />}
-    </Loaded>
+    <Loaded query={query}>{(results) => <ResultsBody whole={results} extras={extras} />}</Loaded>
   );
 }
 
 function ResultsBody({
   whole,
-  products,
-}: { whole: Results } & Pick<ResultsPageProps, 'products'>): ReactElement {
+  extras,
+}: { whole: Results } & Pick<ResultsPageProps, 'extras'>): ReactElement {
   const { t } = useLocale();
   const [chosenId, setChosenId] = useState('');
   // The headline figures are painted first, and the tables beneath them straight after.
@@ -74,7 +72,7 @@ function ResultsBody({
       <CoverageNotices results={results} whole={unitId === ''} />
       <MeasureTable summary={overall} project={project} />
       <StandFacts summary={overall} project={project} />
-      {products(results)}
+      {extras(results)}
       {belowFold && <Breakdowns results={results} />}
     </Body>
   );

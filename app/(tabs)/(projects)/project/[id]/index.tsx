@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { NewValuesNotice } from '@/features/catalog/NewValuesNotice';
 import { ExportHub } from '@/features/export/ExportHub';
 import { PhotoStrip } from '@/features/photos/PhotoStrip';
 import { PreSamplingPage } from '@/features/preSampling/PreSamplingPage';
@@ -26,7 +27,15 @@ export default function ProjectRoute(): ReactElement {
         results: () => (
           <ResultsPage
             projectId={id}
-            products={(results) => <ProductVolumes results={results} />}
+            extras={(results) => (
+              <>
+                <NewValuesNotice
+                  projectId={id}
+                  copies={results.inventory.species.filter(({ kind }) => kind === 'own')}
+                />
+                <ProductVolumes results={results} />
+              </>
+            )}
           />
         ),
         export: (project) => (

@@ -11,6 +11,7 @@ import { backupRoutes } from './routes/backups';
 import { photoRoutes } from './routes/photos';
 import { signInPageRoutes } from './routes/signInPage';
 import { tokenRoutes } from './routes/tokens';
+import { redirectOrigins } from './settings';
 import { requireAccount } from './signIn/accessTokens';
 import { desktopFiles, signInPageFiles } from './staticFiles';
 
@@ -21,7 +22,7 @@ export function createApp(context: Context): Express {
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
 
-  app.use(logRequests(log), browserRules(settings), compression());
+  app.use(logRequests(log), browserRules(redirectOrigins(settings)), compression());
   app.use(desktopFiles(settings.WEB_ROOT));
   app.use('/oauth', signInPageFiles(), express.urlencoded({ limit: '8kb' }));
 

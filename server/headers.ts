@@ -2,15 +2,12 @@ import cors from 'cors';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-import { redirectOrigins, type Settings } from './settings';
-
 const OWN = ["'self'", 'blob:', 'data:'];
 /** The user chooses where map tiles come from, and which server takes the backups. */
 const ANY_SERVER = [...OWN, 'https:', 'http:'];
 
-/** What browsers may do with our pages, and which other pages may call the API. */
-export function browserRules(settings: Settings): RequestHandler[] {
-  const apps = redirectOrigins(settings);
+/** What browsers may do with our pages. `apps` are the origins that may sign in and call the API. */
+export function browserRules(apps: string[]): RequestHandler[] {
   return [
     helmet({
       contentSecurityPolicy: {

@@ -16,7 +16,7 @@ const en = {
   badEmail: 'Enter an address like name@example.org.',
   badCode: (digits: number) => `The code has ${digits} digits.`,
   wrongCode: (triesLeft: number) =>
-    `That is not the code in our latest email. Tries left: ${triesLeft}.`,
+    `That is not the code in our latest email. Tries left:\u00a0${triesLeft}.`,
   spentCode: 'That code has expired or was used up. Send yourself a new one.',
   tooMany: (minutes: number) => `Too many attempts. Try again in ${minutes} min.`,
   mailFailed: 'The email could not be sent. Check the address, or try again later.',
@@ -45,7 +45,7 @@ const es: Texts = {
   badEmail: 'Escriba una dirección como nombre@example.org.',
   badCode: (digits) => `El código tiene ${digits} dígitos.`,
   wrongCode: (triesLeft) =>
-    `Ese no es el código de nuestro último correo. Intentos restantes: ${triesLeft}.`,
+    `Ese no es el código de nuestro último correo. Intentos restantes:\u00a0${triesLeft}.`,
   spentCode: 'Ese código venció o ya no tiene intentos. Pida uno nuevo.',
   tooMany: (minutes) => `Demasiados intentos. Reintente en ${minutes} min.`,
   mailFailed: 'No se pudo enviar el correo. Revise la dirección o reintente más tarde.',
@@ -73,7 +73,7 @@ const pt: Texts = {
   badEmail: 'Digite um endereço como nome@example.org.',
   badCode: (digits) => `O código tem ${digits} dígitos.`,
   wrongCode: (triesLeft) =>
-    `Esse não é o código do nosso último e-mail. Tentativas restantes: ${triesLeft}.`,
+    `Esse não é o código do nosso último e-mail. Tentativas restantes:\u00a0${triesLeft}.`,
   spentCode: 'Esse código expirou ou não tem mais tentativas. Peça um novo.',
   tooMany: (minutes) => `Muitas tentativas. Tente de novo em ${minutes} min.`,
   mailFailed: 'Não foi possível enviar o e-mail. Confira o endereço ou tente mais tarde.',

@@ -5,7 +5,7 @@ interface BackupMemory {
   serverUrl: string | null;
   /** The account whose backups the projects' sync states describe. It outlasts a sign-out. */
   accountId: string | null;
-  /** When a backup last ended with every project on the server. */
+  /** When a backup last ran to its end, unless all that it had to send was refused. */
   lastBackupAt: string | null;
   /** A backup was asked for and is still to be finished. */
   unfinished: boolean;

@@ -18,6 +18,7 @@ export function BackupSettings(): ReactElement {
   const serverUrl = useServerUrl();
   return (
     <Section title={words.title}>
+      {account && <LeftBehind />}
       {account && <BackupControls />}
       {!account && !isPending && (
         <Card>
@@ -26,7 +27,6 @@ export function BackupSettings(): ReactElement {
           <SignInButton />
         </Card>
       )}
-      {account && <LeftBehind />}
       <RowGroup>
         {account && <ListRow title={words.restore} onPress={() => router.push('/restore')} />}
         <ListRow

@@ -19,6 +19,7 @@ const IDLE: BackupRun = {
   running: null,
   progress: null,
   failure: null,
+  sentProjects: 0,
   refused: [],
   failedPhotos: 0,
 };
@@ -39,7 +40,9 @@ async function run(server: Server, over: BackupVersion | undefined): Promise<End
       });
     });
     const allSent = outcome.refused.length === 0;
-    if (allSent) useBackupMemory.setState({ lastBackupAt: new Date().toISOString() });
+    if (allSent || outcome.sentProjects > 0) {
+      useBackupMemory.setState({ lastBackupAt: new Date().toISOString() });
+    }
     useBackupMemory.setState({ unfinished: false });
     useBackupRun.setState({ ...IDLE, ...outcome });
     return allSent && outcome.failedPhotos === 0 ? 'complete' : 'troubled';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useLocale } from '@/core/i18n/useLocale';
+import { countUnsentPhotos } from '@/db/backupState';
 import { readProject } from '@/db/projects';
 import type { BackupVersion } from '@/model/api';
 import { choose, inform, toast } from '@/stores/prompts';
@@ -47,12 +48,14 @@ export function useRestore(): Restoring {
   async function offer(version: BackupVersion): Promise<void> {
     const local = await server.db.read((sql) => readProject(sql, version.projectId));
     if (!local) return start(version, 'replace');
+    const unsentPhotos = await server.db.read(countUnsentPhotos);
+    const allSent = local.syncState === 'backedUp' && !unsentPhotos.has(local.id);
     const mode = await choose({
       title: words.replaceTitle(local.name),
       message: [
         words.onDevice(t.terms.treeCount(local.treeCount), format.dateTime(local.updatedAt)),
         words.inBackup(t.terms.treeCount(version.treeCount), format.dateTime(version.uploadedAt)),
-        local.syncState === 'backedUp' ? words.nothingUnsent : words.losesWork,
+        allSent ? words.nothingUnsent : words.losesWork,
       ].join('\n\n'),
       options: [
         { key: 'copy', label: t.projectFile.keepBoth },

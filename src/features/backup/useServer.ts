@@ -1,9 +1,8 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { forgetBackups } from '@/db/backupState';
-import type { Account } from '@/model/api';
 import { BackupError, failedWith } from '@/services/backup/BackupError';
-import type { Accounts } from '@/services/backup/types';
+import type { Accounts, SignedIn } from '@/services/backup/types';
 import { useServices } from '@/services/useServices';
 import { useBackupMemory } from '@/stores/backup';
 import type { Transfer } from '@/workflows/backup/transfer';
@@ -20,13 +19,15 @@ export function useServer(): Server {
 
 export function useServerUrl(): string | null {
   const { defaultServerUrl } = useServices();
-  return useBackupMemory(({ serverUrl }) => serverUrl) ?? defaultServerUrl;
+  const chosen = useBackupMemory(({ serverUrl }) => serverUrl);
+  // On iOS a sign-in outlasts reinstalling the app, and the setting does not.
+  return useAccount().data?.serverUrl ?? chosen ?? defaultServerUrl;
 }
 
 const ACCOUNT = { queryKey: ['account'] };
 
 /** Its data is null while nobody is signed in. */
-export function useAccount(): UseQueryResult<Account | null> {
+export function useAccount(): UseQueryResult<SignedIn | null> {
   const { accounts } = useServices();
   return useQuery({ ...ACCOUNT, queryFn: accounts.current, networkMode: 'always', retry: false });
 }

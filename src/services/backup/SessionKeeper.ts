@@ -4,7 +4,7 @@ import { OAUTH, tokensSchema, type Account } from '@/model/api';
 
 import { BackupError, failedWith } from './BackupError';
 import { bytesOf, jsonOf, postForm, send, type Call, type Reply } from './http';
-import type { Grant, Vault } from './types';
+import type { Grant, SignedIn, Vault } from './types';
 
 /** Tokens are only ever sent to the server that issued them. */
 interface Session extends v.InferOutput<typeof tokensSchema> {
@@ -30,8 +30,9 @@ export class SessionKeeper {
     this.vault = vault;
   }
 
-  async account(): Promise<Account | null> {
-    return (await this.read()).session?.account ?? null;
+  async account(): Promise<SignedIn | null> {
+    const { session } = await this.read();
+    return session && { ...session.account, serverUrl: session.serverUrl };
   }
 
   async start(serverUrl: string, { code, codeVerifier, redirectUri }: Grant): Promise<Account> {

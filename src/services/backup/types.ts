@@ -22,9 +22,11 @@ export interface BackupApi {
   deleteAccount: () => Promise<void>;
 }
 
+export type SignedIn = Account & { serverUrl: string };
+
 export interface Accounts {
   /** Who is signed in on this device. Needs no connection. */
-  current: () => Promise<Account | null>;
+  current: () => Promise<SignedIn | null>;
   /** Null when the user closes the sign-in page. */
   signIn: (serverUrl: string, language: string) => Promise<Account | null>;
   /** Takes effect at once. The server is told as soon as it can be reached. */

@@ -18,8 +18,9 @@ export interface BackupProgress {
   total: number;
 }
 
-/** What a backup that ran to its end had to leave behind. */
+/** Of a backup that ran to its end. */
 export interface BackupOutcome {
+  sentProjects: number;
   refused: { projectId: string; name: string; error: unknown }[];
   failedPhotos: number;
 }
@@ -91,5 +92,5 @@ export async function backUp(
     onProgress?.({ done, total: photos.length });
     if (!(await sendPhoto(transfer, id, localPath!))) failedPhotos++;
   }
-  return { refused, failedPhotos };
+  return { sentProjects: due.length - refused.length, refused, failedPhotos };
 }

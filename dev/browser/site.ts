@@ -4,17 +4,18 @@ import { resolve } from 'node:path';
 
 import express from 'express';
 
+import { browserRules } from '../../server/headers';
+import { desktopFiles } from '../../server/staticFiles';
+
 export interface Site {
   url: string;
   stop: () => Promise<void>;
 }
 
-/** Serves the production web build alone, on a free loopback port. */
+/** Serves the production web build alone, with the server's own headers, on a free loopback port. */
 export async function serveWebBuild(): Promise<Site> {
-  const root = resolve('dist/web');
   const server = express()
-    .use(express.static(root))
-    .get('/{*route}', (_request, response) => response.sendFile('index.html', { root }))
+    .use(browserRules([]), desktopFiles(resolve('dist/web')))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

@@ -13,9 +13,9 @@ export interface Site {
 }
 
 /** Serves the production web build alone, with the server's own headers, on a free loopback port. */
-export async function serveWebBuild(): Promise<Site> {
+export async function serveWebBuild(folder = 'dist/web'): Promise<Site> {
   const server = express()
-    .use(browserRules([]), desktopFiles(resolve('dist/web')))
+    .use(browserRules([]), desktopFiles(resolve(folder)))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

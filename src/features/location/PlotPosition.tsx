@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import type { StoredPlot } from '@/db/plots';
 
-export function PlotPosition(_props: { plot: StoredPlot }): ReactNode {
-  return null;
+import { PositionLine } from './PositionLine';
+
+export function PlotPosition({ plot }: { plot: StoredPlot }): ReactElement {
+  return <PositionLine {...plot} />;
 }

@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-export function TreePosition(_props: { treeId: string }): ReactNode {
-  return null;
+import { readTree } from '@/db/treeQueries';
+import { NO_POSITION } from '@/model/fields';
+import { useStored } from '@/workflows/useDatabase';
+
+import { PositionLine } from './PositionLine';
+
+export function TreePosition({ treeId }: { treeId: string }): ReactElement {
+  const { data } = useStored(['treePosition', treeId], (sql) => readTree(sql, treeId));
+  const { lat, lon, accuracyM } = data ?? NO_POSITION;
+  return <PositionLine id={treeId} lat={lat} lon={lon} accuracyM={accuracyM} />;
 }

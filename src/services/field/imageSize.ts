@@ -1,7 +1,4 @@
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/core/geo/mercator';
 
 export const JPEG_QUALITY = 0.8;
 

@@ -1,6 +1,54 @@
+import type { ComponentType } from 'react';
+
+import type { Fix } from '@/core/geo/fixes';
+import type { Tile } from '@/core/geo/tiles';
+
 export interface FieldServices {
+  gps: Gps;
+  camera: Camera;
   photoFiles: PhotoFiles;
   images: Images;
+  tiles: TileCache;
+  /** Opens the app's page in the phone's settings. Null in a browser, which has no such link. */
+  openSystemSettings: (() => Promise<void>) | null;
+}
+
+export type GpsProblem = 'denied' | 'off';
+
+export interface Gps {
+  /** Whether `watch` would start without asking. */
+  isAllowed: () => Promise<boolean>;
+  /** Asks for permission if need be, then reports fresh fixes until the returned function is called. */
+  watch: (onFix: (fix: Fix) => void, onProblem: (problem: GpsProblem) => void) => () => void;
+}
+
+/** `blocked`: denied, and the system will not put the question again. */
+export type CameraAccess = 'unasked' | 'granted' | 'denied' | 'blocked' | 'noCamera';
+
+/** Takes a JPEG at most `maxPx` on its longer side. */
+export type Shutter = (maxPx: number) => Promise<Uint8Array>;
+
+export interface ViewfinderProps {
+  onReady: (shutter: Shutter) => void;
+  onFailure: () => void;
+}
+
+export interface Camera {
+  access: () => Promise<CameraAccess>;
+  request: () => Promise<CameraAccess>;
+  /** Suspends while its code loads. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export interface TileCache {
+  /** An address that an image view can show, or null if the tile is not on this device. */
+  cached: (tile: Tile) => Promise<string | null>;
+  /** The same, downloading the tile if need be. Null if the server has none; else a `Refusal`. */
+  load: (tile: Tile, address: string) => Promise<string | null>;
+  /** Throws a `Refusal` unless the address answers as a tile server does. Keeps nothing. */
+  check: (address: string) => Promise<void>;
+  usage: Folder['usage'];
+  clear: () => Promise<void>;
 }
 
 /** The photo files on this device. Paths are relative, since iOS can move the app's folder. */

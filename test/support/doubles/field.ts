@@ -1,3 +1,7 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { createTileCache } from '@/services/field/tileCache';
+
 const dataUri = (bytes, format = 'jpeg') =>
   `data:image/${format};base64,${Buffer.from(bytes).toString('base64')}`;
 
@@ -21,4 +25,53 @@ const describedImages = () => ({
   inline: async (uri, maxPx, format) => dataUri(`${uri} at ${maxPx}`, format),
 });
 
-export const fieldDoubles = () => ({ photoFiles: memoryPhotoFiles(), images: describedImages() });
+export function memoryFolder() {
+  const { files, write, read, remove } = memoryPhotoFiles();
+  return {
+    files,
+    write,
+    read,
+    remove,
+    uri: async (name) => (files.has(name) ? `memory:///${name}` : null),
+    usage: async () => ({ files: files.size, bytes: Buffer.concat([...files.values()]).length }),
+    clear: async () => files.clear(),
+  };
+}
+
+/** A receiver that reports what the test gives it. With a `problem`, every watch ends in that. */
+export function scriptedGps(problem = null) {
+  const watchers = new Set();
+  return {
+    watchers,
+    report: (fix) => watchers.forEach((onFix) => onFix(fix)),
+    isAllowed: async () => problem !== 'denied',
+    watch(onFix, onProblem) {
+      if (problem) void Promise.resolve(problem).then(onProblem);
+      else watchers.add(onFix);
+      return () => watchers.delete(onFix);
+    },
+  };
+}
+
+/** A camera whose access starts as `first`, and becomes `answer` when it is asked for. */
+export function scriptedCamera(first = 'unasked', answer = 'granted') {
+  let access = first;
+  return {
+    access: async () => access,
+    request: async () => (access = answer),
+    Viewfinder({ onReady }) {
+      const ready = useEffectEvent(() => onReady((maxPx) => describedImages().jpeg('shot', maxPx)));
+      useEffect(() => ready(), []);
+      return null;
+    },
+  };
+}
+
+export const fieldDoubles = () => ({
+  gps: scriptedGps(),
+  camera: scriptedCamera(),
+  photoFiles: memoryPhotoFiles(),
+  images: describedImages(),
+  tiles: createTileCache(memoryFolder()),
+  openSystemSettings: jest.fn(async () => {}),
+});

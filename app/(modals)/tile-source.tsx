@@ -1,0 +1,1 @@
+export { TileSourceScreen as default } from '@/features/map/TileSourceScreen';

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: 56, paddingHorizontal: space.xs, borderBottomWidth: 1 },
   title: { padding: space.xs },
-  tabTitle: { paddingHorizontal: space.md },
+  tabTitle: { paddingHorizontal: space.md, paddingVertical: space.xs },
   body: { flexGrow: 1, padding: space.lg, gap: space.xl },
   reading: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
   footer: { borderTopWidth: 1 },

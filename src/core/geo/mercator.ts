@@ -27,7 +27,7 @@ export const clamp = (value: number, min: number, max: number): number =>
 export const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 
 /** Web Mercator pixels from the world's north-west corner. */
-export function project({ lat, lon }: LatLon, zoom: number): Pixel {
+function project({ lat, lon }: LatLon, zoom: number): Pixel {
   const northing = Math.asinh(Math.tan(clamp(lat, -LAST_LATITUDE, LAST_LATITUDE) * RADIAN));
   const world = worldPx(zoom);
   return { x: (0.5 + lon / 360) * world, y: (0.5 - northing / (2 * Math.PI)) * world };

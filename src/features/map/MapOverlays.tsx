@@ -26,12 +26,12 @@ export function MapNotes({
   credited: boolean;
 }): ReactElement {
   const { t, format } = useLocale();
-  const { card, text, muted } = usePalette();
+  const { card, text, fieldBorder } = usePalette();
   const attribution = useMapSource((source) => source.attribution);
   const { px, label } = scaleBar(viewport, SCALE_PX, format);
   return (
     <View style={styles.notes}>
-      <Plus size={20} strokeWidth={1} color={muted} />
+      <Plus size={14} color={fieldBorder} />
       <View
         accessible
         role="img"

@@ -23,6 +23,9 @@ import { gridPath } from './gridPath';
 import { showTile, visibleTiles, type TilePicture } from './tilePicture';
 import type { CanvasProps } from './types';
 
+/** Hides the seams that rounding would leave between tiles. */
+const OVERLAP_PX = 0.5;
+
 /** The phone's map without a connection or a map service: a grid, and the user's tiles above it. */
 export function GridMap(props: CanvasProps): ReactElement {
   const { viewport, onMoved, onLongPress } = props;
@@ -125,7 +128,12 @@ function TileImage(props: Tile & { address: string; viewport: Viewport }): React
   );
   const side = worldPx(viewport.zoom - z);
   const corner = cornerOf(viewport);
-  const square = { left: x * side - corner.x, top: y * side - corner.y, width: side, height: side };
+  const square = {
+    left: x * side - corner.x,
+    top: y * side - corner.y,
+    width: side + OVERLAP_PX,
+    height: side + OVERLAP_PX,
+  };
   return (
     <View style={[styles.tile, square]}>
       {picture && (

@@ -71,7 +71,7 @@ export function MapCanvas(props: CanvasProps): ReactElement {
       minZoom: ZOOM.min,
       maxZoom: ZOOM.max,
       zoomSnap: 0,
-      wheelPxPerZoomLevel: 40,
+      wheelPxPerZoomLevel: 90,
       // Leaflet ignores a new view while it animates a zoom, which would swallow quick taps.
       zoomAnimation: false,
       fadeAnimation: false,

@@ -30,8 +30,8 @@ export function gridLayer(colour: string): GridLayer {
 
 export const tileLayer = (cache: TileCache, address: string): GridLayer =>
   layerOf({ zIndex: 2, maxNativeZoom: DEEPEST_TILE, updateWhenZooming: false }, (square, tile) => {
-    // Adding up the half-covered pixels along the edges hides the seams, as Leaflet does for images.
-    Object.assign(square.style, { overflow: 'hidden', mixBlendMode: 'plus-lighter' });
+    // A pixel of overlap hides the seams that a fractional zoom would leave.
+    Object.assign(square.style, { overflow: 'hidden', padding: '0 1px 1px 0' });
     void showTile(cache, address, tile, ({ uri, frame }) => {
       const image = Object.assign(new Image(), { src: uri, alt: '' });
       Object.assign(image.style, frame, { position: 'absolute' });

@@ -1,28 +1,42 @@
 import { strFromU8, strToU8, type Unzipped } from 'fflate';
 
-import type { Sheet } from './sheet';
+import { columnLetters, type Sheet } from './sheet';
 
 /** A table's header lies within this many bytes of its file's start. */
 const HEAD_BYTES = 65_536;
 const FROZEN_ROW = '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>';
+const BOLD = 'numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"';
+const HEADER_STYLES = [
+  `<xf ${BOLD}/>`,
+  `<xf ${BOLD} applyAlignment="1"><alignment horizontal="right"/></xf>`,
+];
 
 /** Edits the start of a file and leaves the rest uncopied. Latin-1 keeps every byte as it is. */
 function edit(bytes: Uint8Array, change: (xml: string) => string, end = Infinity): Uint8Array[] {
   return [strToU8(change(strFromU8(bytes.subarray(0, end), true)), true), bytes.subarray(end)];
 }
 
-const embolden = (xml: string, isHeading: (row: number) => boolean, style: number): string =>
-  xml.replace(/<c r="[A-Z]+(\d+)"(?= t="s")/g, (opening, row: string) =>
-    isHeading(Number(row) - 1) ? `${opening} s="${style}"` : opening,
-  );
+/** Gives text cells the style, if any, that `styleOf` has for their row and column. */
+const styled = (xml: string, styleOf: (row: number, column: string) => number | false): string =>
+  xml.replace(/<c r="([A-Z]+)(\d+)"(?= t="s")/g, (opening, column: string, row: string) => {
+    const style = styleOf(Number(row) - 1, column);
+    return style === false ? opening : `${opening} s="${style}"`;
+  });
 
-function dressSheet(bytes: Uint8Array, sheet: Sheet, boldStyle: number): Uint8Array[] {
-  if ('lines' in sheet) {
-    return edit(bytes, (xml) => embolden(xml, (row) => !!sheet.lines[row]?.heading, boldStyle));
+/** `bold` is the number of the first of `HEADER_STYLES`. */
+function dressSheet(bytes: Uint8Array, sheet: Sheet, bold: number): Uint8Array[] {
+  if ('columns' in sheet) {
+    const freeze = (xml: string): string =>
+      xml.replace(/(<sheetView [^>]*)\/>/, `$1>${FROZEN_ROW}</sheetView>`);
+    return edit(bytes, (xml) => freeze(styled(xml, (row) => row === 0 && bold)), HEAD_BYTES);
   }
-  const freeze = (xml: string): string =>
-    xml.replace(/(<sheetView [^>]*)\/>/, `$1>${FROZEN_ROW}</sheetView>`);
-  return edit(bytes, (xml) => freeze(embolden(xml, (row) => row === 0, boldStyle)), HEAD_BYTES);
+  const aboveFigure = (row: number, column: string): boolean | undefined =>
+    sheet.lines[row + 1]?.cells.some(
+      (cell, index) => columnLetters(index) === column && typeof cell !== 'string',
+    );
+  const styleOf = (row: number, column: string): number | false =>
+    Boolean(sheet.lines[row]?.heading) && (aboveFigure(row, column) ? bold + 1 : bold);
+  return edit(bytes, (xml) => styled(xml, styleOf));
 }
 
 /** Adds the bold and frozen headers that xlsx cannot write. Gives each file as pieces, in order. */
@@ -41,9 +55,7 @@ export function dressHeaders(files: Unzipped, sheets: readonly Sheet[]): Map<str
         /<cellXfs count="(\d+)">(.*?)(?=<\/cellXfs>)/,
         (_, count: string, styles: string) => {
           boldStyle = Number(count);
-          const bold =
-            '<xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"/>';
-          return `<cellXfs count="${boldStyle + 1}">${styles}${bold}`;
+          return `<cellXfs count="${boldStyle + HEADER_STYLES.length}">${styles}${HEADER_STYLES.join('')}`;
         },
       ),
   );

@@ -1,5 +1,5 @@
 import { unzipSync, Zip, ZipDeflate } from 'fflate';
-import { utils, write, type WorkSheet } from 'xlsx';
+import type { WorkSheet } from 'xlsx';
 
 import { dressHeaders } from './dressHeaders';
 import { layOutSheet } from './layOutSheet';
@@ -25,6 +25,8 @@ async function uncompressedBook(
   sheets: readonly Sheet[],
   { title, onStep }: WorkbookOutput,
 ): Promise<Uint8Array> {
+  // The library is large, and is not loaded at start-up.
+  const { utils, write } = await import('xlsx');
   const book = utils.book_new();
   const formats = new Set<string>();
   for (const [index, sheet] of sheets.entries()) {

@@ -4,7 +4,7 @@ import { writeAccuracy } from '@/core/geo/coordinates';
 import { isPoor, POOR_ACCURACY_M } from '@/core/geo/fixes';
 import { dotted, speciesName } from '@/core/i18n/names';
 import { oddSlenderness } from '@/forestry/tree';
-import { treeResultAt, treesNeedingAttention } from '@/forestry/treeResults';
+import { treeResultAt } from '@/forestry/treeResults';
 
 import type { Source } from './source';
 import { tableOf, type Table } from './table';
@@ -26,11 +26,11 @@ type Check = (typeof CHECKS)[number];
 const LISTED_NUMBERS = 15;
 
 /** The indexes of the trees that each check finds. */
-function checkTrees({ results, project, trees }: Source): Record<Check, number[]> {
+function checkTrees({ results, project, trees, unfinished }: Source): Record<Check, number[]> {
   const { inventory, stems, heightsM } = results;
   const unknown = inventory.species.map(({ kind }) => kind === 'unidentified' || kind === 'field');
   const found: Record<Check, number[]> = {
-    ...treesNeedingAttention(results),
+    ...unfinished,
     short: [],
     tall: [],
     unidentified: [],
@@ -116,9 +116,9 @@ function findingTable(
     check: [workbook.check, ({ check }) => (check ? workbook.checks[check] : workbook.noFindings)],
     unit: [terms.unit, ({ unit }) => unit],
     plot: source.sampled && [terms.plot, ({ plot }) => plot],
-    cases: [workbook.cases, ({ cases }) => cases, 'count'],
     numbers: [workbook.treeNumbers, ({ numbers }) => numbers],
     detail: [workbook.detail, ({ detail }) => detail],
+    cases: [workbook.cases, ({ cases }) => cases, 'count'],
     effect: [workbook.effect, ({ check }) => check && effectOf(check, source)],
   });
 }

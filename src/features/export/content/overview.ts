@@ -3,7 +3,6 @@ import { extent } from 'd3-array';
 import { coverageCaveats } from '@/core/i18n/caveats';
 import type { UnitResult } from '@/forestry/results';
 import { MEASURES, type Measure } from '@/forestry/summary';
-import { treesNeedingAttention } from '@/forestry/treeResults';
 
 import {
   captioned,
@@ -102,7 +101,7 @@ export function caveatBlocks(source: Source): Block[] {
   const { t, format, results } = source;
   const { overall } = results;
   const { attention, remedy } = t.results;
-  const { needsHeight, draft, halfTyped } = treesNeedingAttention(results);
+  const { needsHeight, draft, halfTyped } = source.unfinished;
   const withheld = results.units.filter(({ summary }) => summary?.missingHeights);
   const items = present<string>(
     selectionOf(source),

@@ -4,7 +4,7 @@ import type { Locale } from '@/core/i18n/locale';
 import { plotResults, type PlotResult } from '@/forestry/plotResults';
 import { selectUnits, type Results } from '@/forestry/results';
 import { standBySpecies, type SpeciesRow } from '@/forestry/standTables';
-import { treeIndexes } from '@/forestry/treeResults';
+import { treeIndexes, treesNeedingAttention, type Attention } from '@/forestry/treeResults';
 import type { Project } from '@/model/project';
 import type { ProjectData } from '@/model/projectData';
 
@@ -24,6 +24,7 @@ export interface Source extends Locale, Omit<Scope, 'leftOutUnits'> {
   whole: Results<ProjectData>;
   /** Indexes into the inventory's trees. */
   trees: number[];
+  unfinished: Record<Attention, number[]>;
   plots: PlotResult[];
   species: SpeciesRow[];
 }
@@ -44,6 +45,7 @@ export function sourceOf(
     results,
     whole,
     trees: treeIndexes(results),
+    unfinished: treesNeedingAttention(results),
     plots: sort(
       plotResults(results),
       ({ unit }) => unit.position,

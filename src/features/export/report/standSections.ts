@@ -11,6 +11,8 @@ import {
   type DiameterClass,
   type StandRow,
 } from '@/forestry/standTables';
+import { MEASURES } from '@/forestry/summary';
+import type { Amounts } from '@/forestry/tally';
 
 import { captioned, note, present } from '../content/blocks';
 import { nameOf } from '../content/columns';
@@ -30,10 +32,22 @@ const basisOf = ({ sampled }: Source): Basis => (sampled ? 'perHa' : 'total');
 /** A class, or with no limits all of them. */
 type ClassRow = StandRow & Partial<DiameterClass>;
 
-/** All the live trees as one row: a class as wide as the thickest tree could be holds them all. */
+/** The summary's figures, as the last row of a table of species or classes. */
 function wholeStand({ results }: Source): StandRow {
-  const { stems, places, perHa, total } = standByDiameter(results, Number.MAX_SAFE_INTEGER)[0]!;
-  return { stems, places, perHa, total };
+  const overall = results.overall!;
+  const amounts = (basis: Basis): Amounts =>
+    Object.fromEntries(
+      ([...MEASURES, 'deadTrees'] as const).map((measure) => [
+        measure,
+        overall[measure]?.[basis] ?? null,
+      ]),
+    ) as Amounts;
+  return {
+    stems: overall.liveStems,
+    places: overall.plotCount,
+    perHa: amounts('perHa'),
+    total: amounts('total'),
+  };
 }
 
 function speciesChart({ t, format, species, results }: Source): ReportBlock | false {

@@ -48,7 +48,7 @@ function settingRows({ t, format, project, sampled, results: { overall } }: Sour
     [
       'area',
       withUnit(t.report.coveredArea, 'area', format),
-      format.toDisplay('area', overall?.areaHa ?? 0),
+      overall && format.toDisplay('area', overall.areaHa),
       2,
     ],
     ...(sampled ? ofSample : []),
@@ -102,7 +102,7 @@ function layOut(source: Source, settings: readonly SettingRow[]): Audit {
 function summaryLines(audit: Audit, settings: readonly SettingRow[]): Line[] {
   const { source, totals } = audit;
   const { t, format } = source;
-  const formulas = settingFormulas(audit, MEASURES.indexOf('volume'));
+  const formulas = source.results.overall ? settingFormulas(audit, MEASURES.indexOf('volume')) : {};
   const notes = [
     heading(t.exporting.kinds.audit),
     ...Object.values(t.workbook.auditNotes).map(note),

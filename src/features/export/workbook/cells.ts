@@ -6,7 +6,7 @@ import type { Block } from '../content/blocks';
 import { isFigure, type Figure, type Heading, type Table, type Value } from '../content/table';
 
 /** A cell does not wrap, so prose is broken into lines of about this many characters. */
-const LINE_OF_PROSE = /[^ \n].{0,109}(?= |$)|[^ \n]+/gm;
+const LINE_OF_PROSE = /[^ \n].{0,89}(?= |$)|[^ \n]+/gm;
 
 const numberFormat = ({ quantity, digits }: Omit<Figure, 'stored'>, format: Format): string =>
   decimalsFormat(digits ?? format.unit(quantity).digits);

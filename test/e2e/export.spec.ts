@@ -110,7 +110,7 @@ test('a long list has its header and a number on every page, and no table is too
 test('the workbook downloads with the chosen units and sheets, which are remembered', async ({
   page,
 }) => {
-  await importProject(page, sampleProject().data);
+  await importProject(page, { ...sampleProject().data, photos: [] });
   await openTab(page, 'Export');
   await button(page, 'Export workbook').waitFor();
   await expectAccessible(page);

@@ -11,7 +11,7 @@ import { goBack } from '@/workflows/navigation';
 import { useTask, type ReportStep } from '@/workflows/useTask';
 
 import { UnitChoice } from './UnitChoice';
-import type { SourceProps } from './WithSource';
+import { useSourceOutdated, type SourceProps } from './WithSource';
 
 interface OptionsScreenProps extends SourceProps {
   title: string;
@@ -32,6 +32,7 @@ export function OptionsScreen({
   const { t, project, results } = source;
   const words = t.exporting;
   const task = useTask();
+  const outdated = useSourceOutdated();
   const details = results.inventory.reportDetails;
   const missingHeights = results.overall?.missingHeights ?? 0;
   const noUnits = results.units.length === 0;
@@ -65,7 +66,12 @@ export function OptionsScreen({
       <Footer>
         {noUnits && <Notice kind="warning" text={words.noUnits} />}
         <TaskControls task={task}>
-          <Button label={action} disabled={noUnits} onPress={() => task.start(work)} />
+          <Button
+            label={action}
+            disabled={noUnits}
+            busy={outdated}
+            onPress={() => task.start(work)}
+          />
         </TaskControls>
       </Footer>
     </Screen>

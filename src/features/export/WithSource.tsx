@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { LoadedScreen } from '@/components/Loaded';
@@ -5,7 +6,7 @@ import { useLocale } from '@/core/i18n/useLocale';
 import { useExportOptions } from '@/stores/exportOptions';
 import { useClassWidthCm } from '@/stores/settings';
 import { readResults, type ProjectResults } from '@/workflows/results';
-import { useStored } from '@/workflows/useDatabase';
+import { STORED, useStored } from '@/workflows/useDatabase';
 
 import { sourceOf, type Source } from './content/source';
 
@@ -15,7 +16,11 @@ export interface SourceProps {
 
 type Content = ComponentType<SourceProps>;
 
+const QUERY = 'export';
 const optionsLoaded = useExportOptions.loaded;
+
+/** Whether the source on screen is being read again, as it is after the details were edited. */
+export const useSourceOutdated = (): boolean => useIsFetching({ queryKey: [STORED, QUERY] }) > 0;
 
 /** Shows a screen once it can be given the project's results, narrowed to the remembered units. */
 export function WithSource({
@@ -25,7 +30,7 @@ export function WithSource({
   projectId: string;
   screen: Content;
 }): ReactElement {
-  const query = useStored(['export', projectId], async (sql) => {
+  const query = useStored([QUERY, projectId], async (sql) => {
     await optionsLoaded;
     return readResults(sql, projectId);
   });

@@ -2,7 +2,8 @@ import { LIGHT } from '@/core/theme/tokens';
 import { PAGE_MARGINS, PAPERS, type Paper } from '@/services/documents/paper';
 
 const LONGEST_FOOTER = 80;
-const FONTS = 'Inter, -apple-system, Roboto, "Segoe UI", "Helvetica Neue", Arial, sans-serif';
+/** These have digits of one width. Inter's tabular digits cannot be searched or copied in a PDF. */
+const FONTS = '"Helvetica Neue", Arial, Roboto, sans-serif';
 const { text, muted, primary, soft, warning, border, fieldBorder, card } = LIGHT;
 
 /** With every character escaped, no name can end the string or the style sheet. */
@@ -37,7 +38,7 @@ function pageRules(paper: Paper, footer: string): string {
 const TEXT = `
 * { box-sizing: border-box; margin: 0; }
 body {
-  font: 9.5pt/1.45 ${FONTS}; color: ${text}; overflow-wrap: break-word; text-rendering: geometricPrecision;
+  font: 10pt/1.4 ${FONTS}; color: ${text}; overflow-wrap: break-word; text-rendering: geometricPrecision;
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
 }
 b, h1, h2, h3, th { font-weight: 600; }
@@ -60,19 +61,19 @@ dt { color: ${muted}; }
 dd { min-width: 0; text-align: right; }
 figure { margin: 14pt 0 6pt; break-inside: avoid; }
 figure svg { display: block; width: 100%; overflow: visible; }
-caption, figcaption { padding-bottom: 5pt; font-size: 9pt; text-align: left; }`;
+caption, figcaption { padding-bottom: 5pt; font-size: 9.5pt; text-align: left; }`;
 
 /** Only iOS knows the callout property, and its WebKit prints a table's header just once. */
 const TABLES = `
-table { width: 100%; margin: 12pt 0 4pt; border-spacing: 0; font-size: 8.5pt; line-height: 1.25; }
+table { width: 100%; margin: 12pt 0 4pt; border-spacing: 0; font-size: 9pt; line-height: 1.25; }
 th, td { padding: 2.3pt 4pt; text-align: right; }
 th { border-top: 1pt solid ${primary}; border-bottom: 0.5pt solid ${primary}; background: ${soft}; font-size: 0.92em; vertical-align: bottom; }
 th small { display: block; font-size: 1em; font-weight: 400; color: ${muted}; }
-td { border-bottom: 0.5pt solid ${border}; vertical-align: top; white-space: nowrap; font-variant-numeric: tabular-nums; }
-.text { text-align: left; white-space: normal; font-variant-numeric: normal; }
+td { border-bottom: 0.5pt solid ${border}; vertical-align: top; white-space: nowrap; }
+.text { text-align: left; white-space: normal; }
 :not(.text) + .text { padding-left: 10pt; }
 .long { min-width: 6em; overflow-wrap: anywhere; }
-.dense { font-size: 7.8pt; }
+.dense { font-size: 8.2pt; }
 .dense th, .dense td { padding-right: 2pt; }
 .total td { border-top: 0.5pt solid ${primary}; border-bottom: 1pt solid ${primary}; font-weight: 600; }
 .total { break-before: avoid; }

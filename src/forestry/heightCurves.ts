@@ -2,7 +2,7 @@ import type { Stems } from './stems';
 import { BREAST_HEIGHT_M } from './tree';
 
 export const HEIGHTS_PER_CURVE = 10;
-const LOWEST_CURVE_VALUE = 0.1;
+export const LOWEST_CURVE_VALUE = 0.1;
 /** Sums of ln(DBH) are taken around a typical value, which keeps their squares precise. */
 const TYPICAL_LOG_DBH = 3;
 /** Below this variance of ln(DBH) all the trees are the same size, and give no slope. */

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from '@/core/theme/tokens';
+import { useWide } from '@/core/theme/useWide';
 
 interface FlowProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -30,6 +31,21 @@ export function Inline({
       gap={gap}
       style={[styles.inline, wrap && styles.wrap, top && styles.top, style]}
     />
+  );
+}
+
+/** Two parts next to each other on a desk, and one below the other on a phone. */
+export function Halves({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const wide = useWide();
+  return (
+    <Column gap="xl" style={wide && [styles.inline, styles.top]}>
+      <Column gap="xl" grow={wide}>
+        {first}
+      </Column>
+      <Column gap="xl" grow={wide}>
+        {second}
+      </Column>
+    </Column>
   );
 }
 

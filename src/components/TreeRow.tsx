@@ -44,7 +44,12 @@ export function TreeRow({
   const sizes = dotted(fields.written(tree, 'dbhCm'), fields.written(tree, 'heightM') ?? estimate);
   return (
     <ListRow
-      title={dotted(prefix, treeName(tree, t))}
+      title={
+        <>
+          {`${dotted(prefix, treeName(tree, t))} · `}
+          <SpeciesName species={species} />
+        </>
+      }
       marks={
         <>
           {dbhCm === null && <Badge tone="warning" label={t.terms.draft} />}
@@ -55,13 +60,7 @@ export function TreeRow({
           )}
         </>
       }
-      detail={
-        <>
-          {sizes && `${sizes} · `}
-          <SpeciesName species={species} variant="secondary" tone="muted" />
-        </>
-      }
-      value={stock ? about + format.measure('volume', stock.volume) : undefined}
+      detail={dotted(sizes, stock && about + format.measure('volume', stock.volume))}
       onPress={onPress}
     />
   );

@@ -11,8 +11,8 @@ import { drawAxes, ticksOf } from './axes';
 import { dot, LABEL_SIZE, point, type Drawing, type Size } from './drawing';
 
 const SAMPLES = 60;
-/** The stem's share of the width. The rest holds the names of the logs. */
-const STEM_SHARE = 0.55;
+/** Half the widest that the stem is drawn. The rest of the width holds the names of the logs. */
+const REACH = 56;
 
 interface Stem {
   profile: StemProfile;
@@ -42,13 +42,12 @@ export function stemChart(
     BREAST_HEIGHT_M,
   ].sort((a, b) => a - b);
 
-  const reach = ((right - left) * STEM_SHARE) / 2;
-  const centre = logs.length > 0 ? left + reach + LABEL_SIZE : (left + right) / 2;
+  const centre = left + (right - left) * (logs.length > 0 ? 0.28 : 0.5);
   const widest = format.toDisplay(
     'diameter',
     Math.max(...heights.map((h) => profile.diameterAt(h))),
   );
-  const half = scaleLinear([0, widest || 1], [0, reach]).nice(3);
+  const half = scaleLinear([0, widest || 1], [0, REACH]).nice(3);
   const x = (diameterCm: number, side: number): number =>
     centre + side * half(format.toDisplay('diameter', diameterCm));
   const y = (heightM: number): number => axes.y(format.toDisplay('height', heightM));
@@ -78,7 +77,7 @@ export function stemChart(
     lastLabelY = labelY;
     drawing.labels.push({
       text: `${index + 1}. ${product.name}`,
-      x: centre + reach + 4,
+      x: centre + REACH + 4,
       y: labelY,
       anchor: 'start',
       ink: 'text',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Column, Inline } from '@/components/Flow';
+import { Halves } from '@/components/Flow';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Body } from '@/components/Screen';
@@ -38,23 +38,22 @@ function PreSamplingBody({ results }: { results: Results }): ReactElement {
     </>
   );
 
-  return wide ? (
+  return (
     <Body wide>
-      <Inline top gap="xl">
-        <Column grow gap="xl">
-          {pilots}
-        </Column>
-        <Column grow gap="xl">
-          {answer}
-          {tables}
-        </Column>
-      </Inline>
-    </Body>
-  ) : (
-    <Body>
-      {answer}
-      {pilots}
-      {tables}
+      <Halves
+        first={
+          <>
+            {answer}
+            {wide && tables}
+          </>
+        }
+        second={
+          <>
+            {pilots}
+            {!wide && tables}
+          </>
+        }
+      />
     </Body>
   );
 }

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   heading: {
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    paddingTop: space.lg,
+    paddingTop: space.md,
     paddingBottom: space.sm,
     borderBottomWidth: 1,
   },

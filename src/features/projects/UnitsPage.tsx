@@ -6,9 +6,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { SearchField } from '@/components/fields/SearchField';
-import { Column } from '@/components/Flow';
-import { ListRow, RowGroup } from '@/components/ListRow';
+import { Column, Inline } from '@/components/Flow';
 import { Loaded } from '@/components/Loaded';
 import { LongList } from '@/components/LongList';
 import { Notice } from '@/components/Notice';
@@ -80,46 +80,53 @@ function UnitList({
       getItemType={(line) => ('unit' in line ? 'unit' : 'plot')}
       renderItem={({ item }) => ('unit' in item ? <UnitRow {...item} /> : <PlotRow plot={item} />)}
       ListHeaderComponent={
-        plots.length > SEARCH_FROM ? (
-          <Column style={styles.search}>
-            <SearchField
-              label={t.projects.findPlot}
-              value={search}
-              onChange={setSearch}
-              hint={lines.length === 0 ? t.projects.noSuchPlot : undefined}
-            />
-          </Column>
-        ) : null
-      }
-      ListFooterComponent={
-        <Column gap="lg" style={styles.below}>
+        <Column style={styles.above}>
+          <ProjectLinks project={project} />
           {unassignedHa > 0 && (
             <Notice
               kind="warning"
               text={t.projects.unassigned(format.brief('area', unassignedHa, 4))}
             />
           )}
-          <RowGroup>
-            <ListRow
-              icon={Plus}
-              title={t.projects.addUnit[UNIT_TYPE[project.method]]}
-              onPress={() => router.push(`/unit-form?project=${project.id}`)}
+          {plots.length > SEARCH_FROM && (
+            <SearchField
+              label={t.projects.findPlot}
+              value={search}
+              onChange={setSearch}
+              hint={lines.length === 0 ? t.projects.noSuchPlot : undefined}
             />
-            <ListRow
-              icon={Leaf}
-              title={t.projects.species}
-              onPress={() => router.push(`/project/${project.id}/species`)}
-            />
-            <ListRow
-              icon={MapIcon}
-              title={t.projects.showMap}
-              onPress={() => router.navigate(`/map?project=${project.id}`)}
-            />
-          </RowGroup>
-          {children}
+          )}
         </Column>
       }
+      ListFooterComponent={<Column style={styles.below}>{children}</Column>}
     />
+  );
+}
+
+function ProjectLinks({ project: { id, method } }: { project: StoredProject }): ReactElement {
+  const { t } = useLocale();
+  const type = UNIT_TYPE[method];
+  return (
+    <Inline wrap>
+      <Chip
+        icon={Plus}
+        label={t.terms.unitTypes[type]}
+        spoken={t.projects.addUnit[type]}
+        onPress={() => router.push(`/unit-form?project=${id}`)}
+      />
+      <Chip
+        icon={Leaf}
+        label={t.projects.speciesShort}
+        spoken={t.projects.species}
+        onPress={() => router.push(`/project/${id}/species`)}
+      />
+      <Chip
+        icon={MapIcon}
+        label={t.shell.tabs.map}
+        spoken={t.projects.showMap}
+        onPress={() => router.navigate(`/map?project=${id}`)}
+      />
+    </Inline>
   );
 }
 
@@ -158,6 +165,6 @@ function AddButton({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingTop: space.md },
+  above: { paddingHorizontal: space.lg, paddingVertical: space.md },
   below: { padding: space.lg },
 });

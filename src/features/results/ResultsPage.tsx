@@ -3,6 +3,7 @@ import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'r
 import { EmptyState } from '@/components/EmptyState';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { PickerField } from '@/components/fields/PickerField';
+import { Halves } from '@/components/Flow';
 import { Loaded } from '@/components/Loaded';
 import { Body } from '@/components/Screen';
 import type { Basis } from '@/core/i18n/figures';
@@ -70,9 +71,15 @@ function ResultsBody({
       <AttentionNotices results={results} />
       <Headline summary={overall} project={project} />
       <CoverageNotices results={results} whole={unitId === ''} />
-      <MeasureTable summary={overall} project={project} />
-      <StandFacts summary={overall} project={project} />
-      {extras(results)}
+      <Halves
+        first={<MeasureTable summary={overall} project={project} />}
+        second={
+          <>
+            {extras(results)}
+            <StandFacts summary={overall} project={project} />
+          </>
+        }
+      />
       {belowFold && <Breakdowns results={results} />}
     </Body>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Halves } from '@/components/Flow';
 import { LoadedScreen } from '@/components/Loaded';
 import { Body, Screen } from '@/components/Screen';
 import { dotted, treeName } from '@/core/i18n/names';
@@ -26,9 +27,11 @@ export function TaperScreen({ treeId }: { treeId: string }): ReactElement {
         );
         return (
           <Screen title={locale.t.taper.title} subtitle={subtitle} back={`/tree/${treeId}`}>
-            <Body>
-              <PointTable tree={tree} points={points} />
-              <StemLogs {...stem} />
+            <Body wide>
+              <Halves
+                first={<PointTable tree={tree} points={points} />}
+                second={<StemLogs {...stem} />}
+              />
             </Body>
           </Screen>
         );

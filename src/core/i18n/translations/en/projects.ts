@@ -77,6 +77,7 @@ export const projects = {
   findPlot: 'Find a plot',
   noSuchPlot: 'No plot has that code.',
   species: 'Species in this project',
+  speciesShort: 'Species',
   showMap: 'Show on the map',
   follow: {
     title: 'Which projects should follow?',

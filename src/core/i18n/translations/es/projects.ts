@@ -79,6 +79,7 @@ export const projects: Dictionary['projects'] = {
   findPlot: 'Buscar una parcela',
   noSuchPlot: 'Ninguna parcela tiene ese código.',
   species: 'Especies del proyecto',
+  speciesShort: 'Especies',
   showMap: 'Ver en el mapa',
   follow: {
     title: '¿Qué proyectos deben actualizarse?',

@@ -77,6 +77,7 @@ export const projects: Dictionary['projects'] = {
   findPlot: 'Buscar uma parcela',
   noSuchPlot: 'Nenhuma parcela tem esse código.',
   species: 'Espécies do projeto',
+  speciesShort: 'Espécies',
   showMap: 'Ver no mapa',
   follow: {
     title: 'Quais projetos devem acompanhar?',

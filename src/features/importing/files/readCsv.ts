@@ -19,14 +19,20 @@ const MOST_CONTROL_CHARACTERS = 0.05;
 /** Excel writes a line of bare separators for every row that was ever formatted. */
 const LINES_OF_A_SHEET = 1_048_576;
 
+const opensQuoteLate = (cell: string): boolean => cell.startsWith(' "');
+
+/** The separator that shows the most known column names, and then the most rows as wide as theirs. */
 function separatorOf(head: string, rate: RateHeader): string | undefined {
-  return greatest(SEPARATORS, (delimiter) => {
-    const { data } = Papa.parse<string[]>(head, { delimiter, skipEmptyLines: 'greedy' });
+  const tables = SEPARATORS.map((delimiter) =>
+    Papa.parse<string[]>(head, { delimiter, skipEmptyLines: 'greedy' }),
+  );
+  return greatest(tables, ({ data }) => {
     const ratings = data.slice(0, HEAD_ROWS).map(rate);
     const width = data[maxIndex(ratings)]?.length ?? 0;
-    const asWide = width > 1 ? data.filter(({ length }) => length === width).length : 0;
-    return (max(ratings) ?? 0) + asWide / (data.length + 1);
-  });
+    const asWide = data.filter((row) => row.length === width && !row.some(opensQuoteLate)).length;
+    const rating = max(ratings) ?? 0;
+    return rating > 0 || width > 1 ? rating + asWide / (data.length + 1) : 0;
+  })?.meta.delimiter;
 }
 
 function hasMoreLines(text: string, most: number): boolean {

@@ -5,7 +5,7 @@ import { readXlsx } from 'hucre/xlsx';
 import { Refusal } from '@/core/Refusal';
 
 import { pastLimit, unreadable } from './refusals';
-import { FILE_LIMITS, HEAD_ROWS, MEGABYTE, type Sheet } from './sheet';
+import { FILE_LIMITS, HEAD_ROWS, isBlankRow, MEGABYTE, type Sheet } from './sheet';
 
 function unpackedBytes(zip: Uint8Array): number {
   let total = 0;
@@ -20,9 +20,10 @@ function unpackedBytes(zip: Uint8Array): number {
 
 /** A plot's code merged down beside its trees belongs to each of their rows. */
 function withMergesFilled({ name, rows, merges = [] }: Worksheet): Sheet {
+  const filled = new Set(merges.length > 0 ? rows.filter((row) => !isBlankRow(row)) : []);
   for (const { startRow, endRow, startCol } of merges) {
     const value = rows[startRow]?.[startCol] ?? null;
-    if (value !== null) rows.slice(startRow, endRow + 1).forEach((row) => (row[startCol] = value));
+    for (const row of rows.slice(startRow, endRow + 1)) if (filled.has(row)) row[startCol] = value;
   }
   return { name, rows };
 }

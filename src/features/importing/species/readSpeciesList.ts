@@ -121,7 +121,8 @@ export function readSpeciesList(
   }
 
   const list: SpeciesList = { added: [], updated: [], unchanged: [], refused: [], passed: [] };
-  list.passed = eachListRow(layout.table, [nameColumn], locale, (row, number) => {
+  const signs = { telling: [nameColumn], footnote: /^[`#*(]|:/ };
+  list.passed = eachListRow(layout.table, signs, locale, (row, number) => {
     const { value: species, error } = speciesOf(row, number);
     if (!species) return void list.refused.push({ row: number, text: error });
     const before = ownByName.get(nameKey(species.scientific));

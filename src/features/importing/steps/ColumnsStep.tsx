@@ -107,14 +107,15 @@ function Question({ decision, overdue, onAnswer }: QuestionProps): ReactElement 
   const words = useLocale().t.importing;
   const { question, options, guess, value, answered } = decision;
   const Field = options.length > OPTIONS_IN_VIEW ? PickerField : ChoiceField;
+  const hint = words.likely(options.find((option) => option.value === guess)?.label ?? '');
   return (
-    <Field<Answer>
+    <Field<Answer | null>
       label={question || ''}
       options={options}
-      value={answered ? value : NaN}
-      hint={words.likely(options.find((option) => option.value === guess)?.label ?? '')}
-      error={overdue && !answered ? words.needsAnswer : undefined}
-      onChange={onAnswer}
+      value={answered ? value : null}
+      hint={hint}
+      error={overdue && !answered ? `${words.needsAnswer} ${hint}` : undefined}
+      onChange={(answer) => onAnswer(answer!)}
     />
   );
 }

@@ -47,6 +47,8 @@ export function DetailsStep({
   const { field, details } = form;
   const { projectHa, shrunk } = fitArea(plan, fsum(details.areasHa.values()));
 
+  const sizesSome = plan.request.list.places.some(({ sizeM2 }) => sizeM2 !== null);
+
   const save = async (): Promise<void> => {
     if (!(await form.submit(() => Promise.resolve()))) return;
     task.start(async (report) => {
@@ -77,7 +79,13 @@ export function DetailsStep({
             {...field('plotShape')}
           />
         )}
-        {form.asksPlotSize && <NumberField label={t.terms.plotSize} {...field('plotSizeM2')} />}
+        {form.asksPlotSize && (
+          <NumberField
+            label={t.terms.plotSize}
+            hint={sizesSome ? words.plotSizeHint : undefined}
+            {...field('plotSizeM2')}
+          />
+        )}
         <UnitFields form={form} />
         {shrunk && (
           <Notice
@@ -106,6 +114,7 @@ function UnitFields({ form }: { form: DetailsForm }): ReactElement | null {
   const counts = countedUnits.length > 0;
   if (!counts && newUnits.length === 0) return null;
 
+  const called = (name: string): string => (/^\d+$/.test(name) ? words.unitNumbered(name) : name);
   const fillFromFile = async (): Promise<void> => {
     const file = await picker.pick('spreadsheet');
     if (!file) return;
@@ -130,12 +139,16 @@ function UnitFields({ form }: { form: DetailsForm }): ReactElement | null {
       {(counts ? countedUnits : newUnits).map((unit) => (
         <Inline key={unit.name} top gap="md">
           {!unit.existing && (
-            <NumberField grow label={words.areaOf(unit.name)} {...field(`area ${unit.name}`)} />
+            <NumberField
+              grow
+              label={words.areaOf(called(unit.name))}
+              {...field(`area ${unit.name}`)}
+            />
           )}
           {counts && (
             <NumberField
               grow
-              label={words.plotsOf(unit.name)}
+              label={words.plotsOf(called(unit.name))}
               hint={words.plotsKnown(plotCodesOf(unit).size)}
               {...field(`plots ${unit.name}`)}
             />

@@ -64,7 +64,10 @@ export function useDetailsForm(plan: ImportPlan | null): DetailsForm {
     name: project ? unasked('', project.name) : textEntry(plan?.request.title ?? ''),
     plotShape: choiceEntry((project ?? PROJECT_DEFAULTS).plotShape),
     plotSizeM2: asksPlotSize
-      ? numberEntry(usualSize, { quantity: 'plotArea', range: LIMITS.plotSizeM2 })
+      ? numberEntry(plan?.request.list.plotSizeProblem ? null : usualSize, {
+          quantity: 'plotArea',
+          range: LIMITS.plotSizeM2,
+        })
       : unasked('', usualSize ?? PROJECT_DEFAULTS.plotSizeM2),
     plotsListed: inPlots ? neededChoice : unasked(null, null),
   };

@@ -1,5 +1,6 @@
 import { quantile, rollup } from 'd3-array';
 
+import { dotted } from '@/core/i18n/names';
 import type { DecimalMark } from '@/core/numbers/parse';
 
 import { cellText, isFilled, valueText, type Cell, type Row } from '../files/sheet';
@@ -9,6 +10,7 @@ import type { Header } from './headers';
 
 const SAMPLE_SIZE = 1000;
 const EXAMPLES = 3;
+const LONGEST_EXAMPLES = 18;
 const LONGEST_EXCERPT = 40;
 
 const letters = (index: number): string =>
@@ -52,8 +54,10 @@ export class Column {
     return (this.known.counts ??= rollup(this.cells, ({ length }) => length, valueText));
   }
 
-  get examples(): string[] {
-    return [...new Set(this.cells.slice(0, SAMPLE_SIZE))].slice(0, EXAMPLES).map(excerpt);
+  /** Its first few values, or the first alone where they are long. */
+  get examples(): string {
+    const first = [...new Set(this.cells.slice(0, SAMPLE_SIZE))].slice(0, EXAMPLES).map(excerpt);
+    return dotted(...(first.join('').length > LONGEST_EXAMPLES ? first.slice(0, 1) : first));
   }
 
   get decimalMark(): DecimalMark | null {

@@ -1,5 +1,4 @@
 import type { Locale } from '@/core/i18n/locale';
-import { dotted } from '@/core/i18n/names';
 
 import { pastLimit } from '../files/refusals';
 import { FILE_LIMITS, type Sheet } from '../files/sheet';
@@ -43,6 +42,11 @@ export class ColumnChooser {
     return ofVisit.length > 0 ? ofVisit : filled;
   }
 
+  /** `named`, for columns that hold numbers. */
+  numeric(patterns: readonly RegExp[]): Column[] {
+    return this.named(patterns).filter(({ isNumeric }) => isNumeric);
+  }
+
   /** A choice about one column. Its answer is forgotten when another column takes that place. */
   about<Value extends Answer>(column: Column, choice: Omit<Choice<Value>, 'id'>): Value {
     return this.interview.decide({
@@ -65,7 +69,7 @@ export class ColumnChooser {
         })),
       ],
       guess: guess?.index ?? NO_COLUMN,
-      hint: (value) => columns[value] && dotted(...columns[value].examples),
+      hint: (value) => columns[value]?.examples,
     });
     const column = columns[index];
     if (column) this.used.add(column);
@@ -84,7 +88,7 @@ export class ColumnChooser {
       label: words.unitOf(column.name),
       options: (Object.keys(conversions) as FileUnit[]).map((value) => ({ value, label: value })),
       guess: statedUnit && statedUnit in conversions ? statedUnit : guess,
-      question: doubtful && words.questions.unit(column.name, dotted(...column.examples)),
+      question: doubtful && words.questions.unit(column.name, column.examples),
     });
     return { column, unit, conversions };
   }

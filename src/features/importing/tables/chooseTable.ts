@@ -1,7 +1,5 @@
 import { greatest, max, range } from 'd3-array';
 
-import { dotted } from '@/core/i18n/names';
-
 import { FILE_LIMITS, HEAD_ROWS, isBlankRow, isFilled, type Row, type Sheet } from '../files/sheet';
 import { Column, excerpt } from './Column';
 import { ESSENTIAL_RATING, findHeader, NO_HEADER, titlesAt, type ListKind } from './findHeader';
@@ -19,7 +17,6 @@ export interface Table {
   firstNumber: number;
 }
 
-const HEADER_EXCERPTS = 3;
 /** Each answer has the file interpreted afresh, and what its columns have worked out still holds. */
 const lastTables = new WeakMap<Sheet, Table>();
 
@@ -65,8 +62,8 @@ export function chooseTable(sheets: readonly Sheet[], kind: ListKind, interview:
 
   const { sheet, at } = found[chosen]!;
   const rows = sheet.rows.slice(0, HEAD_ROWS).flatMap((row, value) => {
-    const cells = row.filter(isFilled).slice(0, HEADER_EXCERPTS).map(excerpt);
-    return cells.length > 0 ? { value, label: `${value + 1}: ${excerpt(dotted(...cells))}` } : [];
+    const first = excerpt(row.find(isFilled));
+    return first === '' ? [] : { value, label: `${value + 1}: ${first}` };
   });
   const header = interview.decide({
     id: `${sheet.name}:header`,

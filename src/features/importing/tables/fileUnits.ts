@@ -16,7 +16,7 @@ const SPELLINGS = {
   dm: 'dm|decimet\\w+',
   m: 'm|mts?|met(?:er|re|ro)s?',
   in: 'in|inch|inches|pulg\\w*|pol|polegadas?',
-  ft: 'ft|feet|foot|pies|pes',
+  ft: 'ft|feet|foot',
 } as const;
 
 export type FileUnit = keyof typeof SPELLINGS;

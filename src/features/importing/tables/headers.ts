@@ -21,6 +21,11 @@ const BREAST_HEIGHT = /1[.,]3\d? ?(m(?![a-z]))?|130 ?cm|4[.,]5 ?(ft|feet)/i;
 /** A key to the column's codes: "(1-3)", "(L/D)". */
 const LEGEND = /[([][^)\]]*[\d/=,][^)\]]*[)\]]/g;
 
+/** "Altura total (HT)". */
+const ABBREVIATION = /(?!^)\((?!est|adj)[a-z]{1,3}\)/gi;
+/** Outside brackets, "pies" are trees. */
+const FEET = /\((pies|pés)\)/i;
+
 const spaced = (text: string): string =>
   nameKey(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).replace(
     /\b(dbh|gbh|dap|cap|ht|height|altura)(cm|mm|m|in|ft)\b/,
@@ -33,8 +38,9 @@ export function readHeader(text: string): Header {
     .normalize('NFKC')
     .replace(/\b([a-z])\.([a-z])\.([a-z])\b/i, '$1$2$3')
     .replace(BREAST_HEIGHT, ' bh ')
+    .replace(FEET, ' ft ')
     .replace('#', ' no ');
-  const words = withoutUnits(spaced(plain.replace(LEGEND, ' '))).trim();
+  const words = withoutUnits(spaced(plain.replace(LEGEND, ' ').replace(ABBREVIATION, ' '))).trim();
   return {
     title,
     phrase: words.replace(SMALL_WORDS, '').replace(/ +/g, ' ').trim(),

@@ -13,13 +13,20 @@ export interface Remark {
 const SUMMARY =
   /^\s*(((sub|grand)[ -]?)?tota(l|ls|is|les)\b.{0,40}|(sum|suma|soma|somat[oó]rio|mean|average|m[eé]dia|promedio|m[aá]x(im(o|um))?|m[ií]n(im(o|um))?)[\s:.]*)$/i;
 
+interface RowSigns {
+  /** Where, besides its first cell, a row may say "Total" or repeat the header. */
+  telling: readonly (Column | undefined)[];
+  /** Matches a row's only cell if that is a footnote. */
+  footnote: RegExp;
+}
+
 /**
- * Hands over each row of a list with its number. Blank rows are passed over. So are totals and
- * repeated headers, told by their first cell or one of the `telling` columns; those are returned.
+ * Hands over each row of a list with its number. Blank rows are passed over, and so are totals,
+ * repeated headers and footnotes, which it returns.
  */
 export function eachListRow(
   { rows, columns, firstNumber }: Table,
-  telling: readonly (Column | undefined)[],
+  { telling, footnote }: RowSigns,
   { t }: Locale,
   take: (row: Row, number: number) => void,
 ): Remark[] {
@@ -44,6 +51,8 @@ export function eachListRow(
       passed.push({ row: number, text: t.importing.remarks.summary(excerpt(row[label])) });
     } else if (isTitle(first) && places.every(isTitle)) {
       passed.push({ row: number, text: t.importing.remarks.headerAgain });
+    } else if (row.findLastIndex(isFilled) === first && footnote.test(cellText(row[first]))) {
+      passed.push({ row: number, text: t.importing.remarks.footnote(excerpt(row[first])) });
     } else take(row, number);
   });
   return passed;

@@ -40,7 +40,7 @@ export function layOutNames(
       chooser.locale.t.importing.roles[role],
       chooser
         .named(vocabulary[role])
-        .find((one) => role !== 'commonName' || /\p{L}/u.test(one.examples.join())),
+        .find((one) => role !== 'commonName' || /\p{L}/u.test(one.examples)),
     );
   return {
     species: choose('species'),

@@ -24,7 +24,7 @@ const looksLikeTally = (column: Column): boolean =>
 export function layOutNumbers(chooser: ColumnChooser): NumberLayout {
   const { terms, importing: words } = chooser.locale.t;
   const numbered = (patterns: readonly RegExp[], except?: Column): Column | undefined =>
-    chooser.named(patterns).find((one) => one !== except && /\d/.test(one.examples.join()));
+    chooser.named(patterns).find((one) => one !== except && /\d/.test(one.examples));
   const tally = chooser.named(TREE_WORDS.count).find(looksLikeTally);
   const stems = numbered(TREE_WORDS.stem);
   // A list that numbers only its stems, one after another, means them as trees.

@@ -19,8 +19,10 @@ function countDistinct({ table }: ColumnChooser, columns: (Column | undefined)[]
 }
 
 function layOutPlotSize(chooser: ColumnChooser, inUsUnits: boolean): Measure | undefined {
-  const { plotSize, expansion } = TREE_WORDS;
-  const guess = chooser.named([...plotSize, ...expansion]).find(({ isNumeric }) => isNumeric);
+  const { plotSize, expansion, unitArea } = TREE_WORDS;
+  const guess =
+    chooser.numeric([...plotSize, ...expansion])[0] ??
+    chooser.named(unitArea.slice(1)).find((one) => one.statedUnit === 'm²' && one.quantile(0) > 10);
   const column = chooser.column(chooser.locale.t.importing.roles.plotSize, guess);
   if (!column) return undefined;
 

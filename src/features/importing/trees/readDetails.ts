@@ -8,6 +8,7 @@ import type { Row } from '../files/sheet';
 import { textIn, type Column } from '../tables/Column';
 import { aboutCell, measureReader, type Measure } from '../tables/measureReader';
 import { remembering } from '../tables/remembering';
+import { marksEstimate } from './layOutHeights';
 import { positionIn } from './positions';
 import type { TreeLayout } from './treeLayout';
 import type { StemDetails } from './treeList';
@@ -45,9 +46,7 @@ export function detailReader(
   const { status, position } = layout;
   const heightIn = heightReader(layout.height, LIMITS.heightM, locale);
   const merchHeightIn = heightReader(layout.merchHeight, LIMITS.merchHeightM, locale);
-  const marksEstimate = remembering((text: string) =>
-    [CELL_WORDS.yes, CELL_WORDS.estimated].some((pattern) => pattern.test(nameKey(text))),
-  );
+  const isMarked = remembering(marksEstimate);
   const qualityOf = remembering((text: string): Tree['quality'] => {
     const key = nameKey(text).replace(/ 0+$/, '');
     return QUALITY_CLASSES[CELL_WORDS.qualities.findIndex((pattern) => pattern.test(key))] ?? null;
@@ -62,7 +61,7 @@ export function detailReader(
     const reject = (column: Column, problem: string): void =>
       setAside(column, aboutCell(column, row[column.index], problem, locale));
 
-    const isEstimate = marksEstimate(textIn(row, layout.estimated));
+    const isEstimate = isMarked(textIn(row, layout.estimated));
     const heightM = isEstimate ? null : heightIn(row, setAside, remark);
     const merchHeightM = merchHeightIn(row, setAside, remark);
     const tooTall = heightM !== null && merchHeightM !== null && merchHeightM > heightM;

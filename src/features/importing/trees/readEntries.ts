@@ -52,7 +52,7 @@ export function entryReader(
     const read = measureReader(measure, sizeRule, locale);
     return (cells: Row): CellReading[] => partsOf(cells[measure.column.index]).map(read);
   });
-  const noSize = words.noValue(layout.sizes[0]!.column.name);
+  const noSize = words.noValue(layout.sizes[0].column.name);
   const readCount = layout.count && measureReader({ column: layout.count }, TREES_TO_A_ROW, locale);
 
   // "Morta" and "no trees" are often written where the species would be.

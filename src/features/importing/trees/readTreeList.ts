@@ -20,6 +20,9 @@ interface PlaceEntries extends Pick<ListedPlace, 'unit' | 'plot'> {
   entries: Entry[];
 }
 
+/** Unlike the code of an empty plot, which may stand alone in its row too. */
+const FOOTNOTE = /^[`#*(]|:|( \S+){3}/;
+
 function gatherEntries(
   layout: TreeLayout,
   locale: Locale,
@@ -29,9 +32,9 @@ function gatherEntries(
   const places = new Map<string, PlaceEntries>();
   const all: Entry[] = [];
   const { table, unit, plot, tree, names, sizes } = layout;
-  const telling = [unit, plot, tree, names.species, sizes[0]?.column];
+  const telling = [unit, plot, tree, names.species, sizes[0].column];
 
-  const passed = eachListRow(table, telling, locale, (cells, row) => {
+  const passed = eachListRow(table, { telling, footnote: FOOTNOTE }, locale, (cells, row) => {
     const entry = readEntry(cells, row);
     all.push(entry);
     const { value: name, error } = readPlace(cells);

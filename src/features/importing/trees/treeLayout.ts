@@ -6,15 +6,16 @@ import type { Column } from '../tables/Column';
 import { interpret } from '../tables/ColumnChooser';
 import type { Answers, Interpretation } from '../tables/Interview';
 import { layOutNames, NAME_WORDS, type NameLayout } from '../tables/speciesColumns';
-import { layOutMeasures, type MeasureLayout } from './layOutMeasures';
+import { layOutHeights, type HeightLayout } from './layOutHeights';
 import { layOutNumbers, type NumberLayout } from './layOutNumbers';
 import { layOutPlaces, type PlaceLayout } from './layOutPlaces';
+import { layOutSizes, type SizeLayout } from './layOutSizes';
 import { layOutStatus, type StatusLayout } from './layOutStatus';
 import { layOutPosition, type PositionLayout } from './positions';
 import { TREE_LIST, TREE_WORDS } from './treeWords';
 
 /** Where a tree list keeps each thing. */
-export interface TreeLayout extends MeasureLayout, PlaceLayout, NumberLayout {
+export interface TreeLayout extends SizeLayout, HeightLayout, PlaceLayout, NumberLayout {
   table: Table;
   names: NameLayout;
   status: StatusLayout | undefined;
@@ -33,12 +34,13 @@ export function interpretTreeList(
 ): Interpretation<TreeLayout> {
   const { terms, importing: words } = locale.t;
   return interpret(sheets, TREE_LIST, { answers, locale }, (chooser) => {
-    const measures = layOutMeasures(chooser);
+    const measures = layOutSizes(chooser);
     if (!measures) return words.needsSize;
     return {
       table: chooser.table,
       ...measures,
-      ...layOutPlaces(chooser, measures.sizes[0]?.unit === 'in'),
+      ...layOutHeights(chooser, measures.sizes[0]),
+      ...layOutPlaces(chooser, measures.sizes[0].unit === 'in'),
       ...layOutNumbers(chooser),
       names: layOutNames(chooser, NAMES),
       status: layOutStatus(chooser),

@@ -47,18 +47,22 @@ export const TREE_WORDS = {
   count: [
     named(
       '(?:tree )?(?:count|tally)|freq|frequency|frequencia|frecuencia|cantidad|quantidade|qtde?',
-      'n|(?:(?:no?|num|numero|number) )?(?:trees|arvores|arboles|individuos)',
+      'n|(?:(?:no?|num|numero|number) )?(?:trees|arvores|arboles|pies|individuos)',
     ),
   ],
   ...NAME_WORDS,
   diameter: [
-    named(`(?:dbh|dap|dn|d 130?|(?:d|${DIAMETER}) (?:${AT_BREAST}|dbh|dap))${OVER_BARK}${WHICH}`),
+    named(
+      `(?:(?:dbh|dap)(?: bh)?|dn|d 130?|(?:d|${DIAMETER}) (?:${AT_BREAST}|dbh|dap))${OVER_BARK}${WHICH}`,
+    ),
     named(`(?:tree |stem |trunk )?${DIAMETER}${OVER_BARK}${WHICH}`),
     named(`d${WHICH}`),
     mentioning('dbh|dap'),
   ],
   girth: [
-    named(`(?:cap|gbh|pap|c 130?|${GIRTH} (?:${AT_BREAST}|cap|gbh))${OVER_BARK}${WHICH}`),
+    named(
+      `(?:(?:cap|gbh|pap)(?: bh)?|c 130?|${GIRTH} (?:${AT_BREAST}|cap|gbh))${OVER_BARK}${WHICH}`,
+    ),
     named(`(?:tree |stem |trunk |normal )?${GIRTH}${OVER_BARK}${WHICH}`),
     // CBH is also the height of the crown's base.
     named(`cbh${WHICH}`),
@@ -67,7 +71,7 @@ export const TREE_WORDS = {
   totalHeight: [
     named(`(?:(?:total|tot) ${HEIGHT}|(?:height|ht|altura|alt) t|${HEIGHT} (?:total|tot))${WHICH}`),
     named(
-      `(?:${MEASURED} ${HEIGHT}|${HEIGHT}(?: total)? ${MEASURED}|h t|th|tht|tree height)${WHICH}`,
+      `(?:${MEASURED} ${HEIGHT}|${HEIGHT}(?: total)? ${MEASURED}|h t|th|tht|(?:total )?tree ${HEIGHT}|altura(?: total)? (?:arvore|arbol))${WHICH}`,
     ),
   ],
   /** Of a kind that the name leaves open. */

@@ -111,6 +111,7 @@ export const importing = {
   aboutCell: (name: string, text: string, problem: string) => `${name} “${text}”: ${problem}`,
   remarks: {
     summary: (label: string) => `A summary row (“${label}”).`,
+    footnote: (text: string) => `A note (“${text}”).`,
     headerAgain: 'The header again.',
     noValue: (name: string) => `No value in “${name}”.`,
     noneCounted: 'It counts no trees.',
@@ -173,6 +174,8 @@ export const importing = {
   fieldName: 'Field name',
   fieldNamesNote:
     'A name that is unknown, or could mean several species, becomes a field name. Replace it later under “Species in this project”.',
+  unitNumbered: (name: string) => `unit ${name}`,
+  plotSizeHint: 'For the plots without a usable size in the file.',
   areaOf: (name: string) => `Area of ${name}`,
   plotsOf: (name: string) => `Plots in ${name}`,
   plotsKnown: (count: number) => `At least ${n(count, 'plot', 'plots')}`,

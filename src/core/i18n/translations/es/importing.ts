@@ -113,6 +113,7 @@ export const importing: Dictionary['importing'] = {
   aboutCell: (name, text, problem) => `${name} «${text}»: ${problem}`,
   remarks: {
     summary: (label) => `Fila de resumen («${label}»).`,
+    footnote: (text) => `Una nota («${text}»).`,
     headerAgain: 'El encabezado, repetido.',
     noValue: (name) => `Falta el valor de «${name}».`,
     noneCounted: 'No cuenta ningún árbol.',
@@ -175,6 +176,8 @@ export const importing: Dictionary['importing'] = {
   fieldName: 'Nombre de campo',
   fieldNamesNote:
     'Un nombre desconocido, o que puede ser de varias especies, queda como nombre de campo. Reemplácelo después en las especies del proyecto.',
+  unitNumbered: (name) => `la unidad ${name}`,
+  plotSizeHint: 'Para las parcelas sin un tamaño válido en el archivo.',
   areaOf: (name) => `Superficie de ${name}`,
   plotsOf: (name) => `Parcelas en ${name}`,
   plotsKnown: (count) => `Al menos ${n(count, 'parcela', 'parcelas')}`,

@@ -112,6 +112,7 @@ export const importing: Dictionary['importing'] = {
   aboutCell: (name, text, problem) => `${name} “${text}”: ${problem}`,
   remarks: {
     summary: (label) => `Linha de resumo (“${label}”).`,
+    footnote: (text) => `Uma nota (“${text}”).`,
     headerAgain: 'O cabeçalho, repetido.',
     noValue: (name) => `Falta o valor de “${name}”.`,
     noneCounted: 'Não conta nenhuma árvore.',
@@ -174,8 +175,10 @@ export const importing: Dictionary['importing'] = {
   fieldName: 'Nome de campo',
   fieldNamesNote:
     'Um nome desconhecido, ou que pode ser de várias espécies, fica como nome de campo. Substitua-o depois nas espécies do projeto.',
-  areaOf: (name) => `Área de ${name}`,
-  plotsOf: (name) => `Parcelas em ${name}`,
+  unitNumbered: (name) => `unidade ${name}`,
+  plotSizeHint: 'Para as parcelas sem um tamanho válido no arquivo.',
+  areaOf: (name) => `Área: ${name}`,
+  plotsOf: (name) => `Parcelas: ${name}`,
   plotsKnown: (count) => `Pelo menos ${n(count, 'parcela', 'parcelas')}`,
   missingPlots: 'Faltam no arquivo as parcelas sem árvores?',
   missingPlotsHint:

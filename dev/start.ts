@@ -10,7 +10,7 @@ import { startExpo } from '../scripts/build/expo';
 import { createPool } from '../server/database';
 import { createLog } from '../server/log';
 import { randomSecret } from '../server/secrets';
-import { loadEnvironment, readSettings } from '../server/settings';
+import { readSettings } from '../server/settings';
 import { startServer } from '../server/start';
 import { createDatabaseIfMissing, databaseUrl } from './server/postgres';
 import { printingMailer } from './server/printingMailer';
@@ -40,7 +40,6 @@ async function startBackupServer(port: number, apps: string[]): Promise<() => Pr
 }
 
 async function main(): Promise<void> {
-  loadEnvironment();
   const host = networkAddress();
   const appPort = await getPort({ port: getPort.makeRange(8081, 8099) });
   const serverPort = await getPort({ port: getPort.makeRange(8787, 8799) });

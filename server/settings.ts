@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { parseEnv } from 'node:util';
 
 import * as v from 'valibot';
 
@@ -72,8 +73,8 @@ export const readSettingsWithMail = (env: Environment): v.InferOutput<typeof wit
 
 /** The process's environment, filled in from `.env` where there is one. */
 export function loadEnvironment(): Environment {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-  return process.env;
+  const file = existsSync('.env') ? readFileSync('.env', 'utf8') : '';
+  return { ...parseEnv(file), ...process.env };
 }
 
 /** Where the sign-in page may send a user back to. */

@@ -3,12 +3,14 @@ import { userInfo } from 'node:os';
 
 import { Client, type QueryResultRow } from 'pg';
 
+import { loadEnvironment } from '../../server/settings';
+
 /** Where Linux and macOS packages put the socket. */
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
 /** A database on the PostgreSQL that `DATABASE_URL` names, else on the one that `psql` would use. */
 export function databaseUrl(name: string): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = loadEnvironment();
   const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
   const host = encodeURIComponent(PGHOST ?? socket ?? 'localhost');
   const url = new URL(DATABASE_URL || `postgres://${encodeURIComponent(PGUSER)}@${host}:${PGPORT}`);

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { forgetBackups, listBackupStates } from '@/db/backupState';
 import { readPhotoPaths } from '@/db/bundles';
 import { readProjectData } from '@/db/projectData';
-import { deleteProject, updateProject } from '@/db/projects';
+import { updateProject } from '@/db/projects';
 import { BackupError } from '@/services/backup/BackupError';
 import { backUp } from '@/workflows/backup/backUp';
 import { restore } from '@/workflows/backup/restore';

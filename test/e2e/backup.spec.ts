@@ -23,14 +23,14 @@ import { test as base, expect } from './support/test';
 
 const test = base.extend({
   site: [
-    async ({}, provide) => {
+    async ({ browser: _ }, provide) => {
       const server = await startScratchServer({ settings: { CODES_PER_IP: '1000' } });
       await provide(server);
       await server.remove();
     },
     { scope: 'worker' },
   ],
-  email: ({}, provide) => provide(`${randomUUID().slice(0, 8)}@stemtally.test`),
+  email: ({ site: _ }, provide) => provide(`${randomUUID().slice(0, 8)}@stemtally.test`),
 });
 
 /** A project of 12 trees with two photos, on a device that is signed in. */
@@ -189,6 +189,11 @@ test('deleting the account keeps local projects, unless wiping them is chosen to
   await expect(text(page, 'Account and projects deleted')).toBeVisible();
   await openTab(page, 'Projects');
   await expect(heading(page, 'No inventories yet')).toBeVisible();
+  const storedPictures = async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('photos');
+    return Array.fromAsync(folder.keys());
+  };
+  await expect.poll(() => page.evaluate(storedPictures)).toEqual([]);
 });
 
 test('the sign-in page and the server’s address explain mistakes', async ({

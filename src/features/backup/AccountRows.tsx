@@ -5,12 +5,13 @@ import { ListRow } from '@/components/ListRow';
 import type { Dictionary } from '@/core/i18n/translations/en';
 import { useLocale } from '@/core/i18n/useLocale';
 import { listProjects } from '@/db/projects';
-import { wipeRecords } from '@/db/wipe';
+import { useServices } from '@/services/useServices';
 import { confirm, toast } from '@/stores/prompts';
 import { useAttempt } from '@/workflows/useAttempt';
 
 import { deleteAccount, signOut } from './accountChanges';
 import { useServer, type Server } from './useServer';
+import { wipeDevice } from './wipeDevice';
 
 /** Resolves to what the user wants deleted, or to null. */
 async function askWhatGoes(
@@ -43,6 +44,7 @@ export function AccountRows({ email }: { email: string }): ReactElement {
   const { t } = useLocale();
   const words = t.backup;
   const server = useServer();
+  const services = useServices();
   const attempt = useAttempt();
   const deletion = useMutation({ mutationFn: deleteAccount, networkMode: 'always', gcTime: 0 });
 
@@ -56,7 +58,7 @@ export function AccountRows({ email }: { email: string }): ReactElement {
     const goes = await askWhatGoes(server, email, t);
     if (!goes) return;
     await deletion.mutateAsync(server);
-    if (goes === 'everything') await wipeRecords(server.db);
+    if (goes === 'everything') await wipeDevice(server.db, services);
     toast(words.deletion.done[goes]);
   }
 

@@ -85,7 +85,7 @@ export const backup = {
     wipeHint: 'Left unticked, they stay here.',
     wipeTitle: 'Wipe this device too?',
     wipeMessage: (count: number, trees: string) =>
-      `This deletes ${n(count, 'project', 'projects')} with ${trees}, all photos and your own species. No backup will be left to restore.`,
+      `This deletes ${n(count, 'project', 'projects')} with ${trees}, all photos, your own species and saved maps. No backup will be left to restore.`,
     confirmWipe: 'Delete everything',
     done: {
       account: 'Account deleted',

@@ -89,7 +89,7 @@ export const backup: Dictionary['backup'] = {
     wipeHint: 'Si no lo marca, quedan aquí.',
     wipeTitle: '¿Borrar también este dispositivo?',
     wipeMessage: (count, trees) =>
-      `Se eliminará todo: ${n(count, 'proyecto', 'proyectos')} con ${trees}, las fotos y sus especies propias. No quedará ningún respaldo para restaurar.`,
+      `Esto elimina ${n(count, 'proyecto', 'proyectos')} con ${trees}, todas las fotos, sus especies propias y los mapas guardados. No quedará ningún respaldo para restaurar.`,
     confirmWipe: 'Eliminar todo',
     done: {
       account: 'Cuenta eliminada',

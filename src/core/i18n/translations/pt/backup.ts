@@ -88,7 +88,7 @@ export const backup: Dictionary['backup'] = {
     wipeHint: 'Sem marcar, eles ficam aqui.',
     wipeTitle: 'Apagar também este aparelho?',
     wipeMessage: (count, trees) =>
-      `Isso exclui ${n(count, 'projeto', 'projetos')} com ${trees}, todas as fotos e suas espécies próprias. Não restará nenhum backup para restaurar.`,
+      `Isso exclui ${n(count, 'projeto', 'projetos')} com ${trees}, todas as fotos, suas espécies próprias e os mapas salvos. Não restará nenhum backup para restaurar.`,
     confirmWipe: 'Excluir tudo',
     done: {
       account: 'Conta excluída',

@@ -24,9 +24,9 @@ export function listBackupStates(sql: Sql, projectId?: string): PromiseLike<Back
 export async function noteUpload(
   sql: Sql,
   projectId: string,
-  versions: Pick<BackupState, 'baseVersion' | 'sentVersion'>,
+  state: Pick<BackupState, 'baseVersion' | 'sentVersion' | 'syncState'>,
 ): Promise<void> {
-  await sql.update(projects).set(versions).where(eq(projects.id, projectId));
+  await sql.update(projects).set(state).where(eq(projects.id, projectId));
 }
 
 /** Makes a version on the server the one that the project descends from. */

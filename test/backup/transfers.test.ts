@@ -194,6 +194,21 @@ test('after a change of account, or if the server lost them, everything is sent 
   expect(backupApi.calls).toEqual(['list', 'putBundle', 'putPhoto']);
 });
 
+test('a version that the server lost is offered again, though another has come since', async () => {
+  const { api, device, id, rename, versions } = await cruiser(0);
+  await backUp(device);
+  await rename('Not in the dump');
+  await backUp(device);
+  api.projects.get(id).shift();
+
+  const desktop = await nodeDevice(api);
+  await restore(desktop, versions()[0], REPLACE);
+  await rename('Later', desktop);
+  await backUp(desktop);
+  expect((await backUp(device)).refused).toMatchObject([{ error: { latest: { name: 'Later' } } }]);
+  expect(await statesOf(device)).toBe('dirty');
+});
+
 test('whatever two devices do, each version includes the one before or has passed it over', async () => {
   const action = fc.constantFrom('edit', 'edit', 'backUp', 'loseReply', 'onTop', 'restore');
   const steps = fc.array(fc.tuple(fc.nat(1), action, fc.nat(2)), { minLength: 15, maxLength: 30 });

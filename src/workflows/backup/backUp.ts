@@ -5,7 +5,7 @@ import {
   markPhotosUploaded,
   type BackupState,
 } from '@/db/backupState';
-import type { BackupVersion, ProjectBackup } from '@/model/api';
+import { KEPT_VERSIONS, type BackupVersion, type ProjectBackup } from '@/model/api';
 import { failedWith } from '@/services/backup/BackupError';
 
 import { sendProject } from './sendProject';
@@ -35,9 +35,11 @@ interface Options {
 const stopsBackup = (error: unknown): boolean =>
   failedWith(error, 'offline', 'unreachable', 'tooMany', 'signedOut', 'accountDeleted');
 
-/** A backed-up project is sent again if the server has lost it, or gone back to an older dump. */
-function needsSending({ syncState, uploadedAt }: BackupState, held?: ProjectBackup): boolean {
-  return syncState !== 'backedUp' || !held || held.versions[0].uploadedAt < (uploadedAt ?? '');
+/** A backed-up project is sent again if its version has gone from the server other than by pruning. */
+function needsSending(state: BackupState, held?: ProjectBackup): boolean {
+  if (state.syncState !== 'backedUp' || !held) return true;
+  const later = held.versions.filter(({ uploadedAt }) => uploadedAt > (state.uploadedAt ?? ''));
+  return later.length < KEPT_VERSIONS && !held.versions.some(({ id }) => id === state.baseVersion);
 }
 
 async function sendPhoto(transfer: Transfer, id: string, path: string): Promise<boolean> {
@@ -87,10 +89,12 @@ export async function backUp(
   const photos = (await db.read(listUnsentPhotos)).filter(
     (photo) => !refused.some(({ projectId }) => projectId === photo.projectId),
   );
-  let failedPhotos = 0;
+  const failed = new Set<string>();
   for (const [done, { id, localPath }] of photos.entries()) {
     onProgress?.({ done, total: photos.length });
-    if (!(await sendPhoto(transfer, id, localPath!))) failedPhotos++;
+    if (!(await sendPhoto(transfer, id, localPath!))) failed.add(id);
   }
+  // A photo that was deleted meanwhile has no file, and is no failure.
+  const failedPhotos = (await db.read(listUnsentPhotos)).filter(({ id }) => failed.has(id)).length;
   return { sentProjects: due.length - refused.length, refused, failedPhotos };
 }

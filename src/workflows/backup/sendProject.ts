@@ -26,7 +26,9 @@ async function beginUpload(
   // If the last upload arrived and only its reply was lost, it is our own work to build on.
   const arrived = held?.versions.some(({ id }) => id === state.sentVersion);
   const baseVersion = arrived ? state.sentVersion : state.baseVersion;
-  await noteUpload(sql, projectId, { baseVersion, sentVersion: state.revision });
+  // A project that the server has lost stops reading as backed up, whatever comes of this upload.
+  const syncState = state.syncState === 'local' ? 'local' : 'dirty';
+  await noteUpload(sql, projectId, { baseVersion, sentVersion: state.revision, syncState });
   return { version: state.revision, bundle: (await readBundle(sql, projectId))! };
 }
 

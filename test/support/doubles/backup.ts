@@ -88,7 +88,7 @@ function memoryAccounts() {
   return accounts;
 }
 
-export function switchedConnection() {
+function switchedConnection() {
   const listeners = new Set();
   let online = true;
   return {

@@ -1,4 +1,4 @@
-/** Writes cedar-creek.stemtally beside this file: `npx tsx dev/samples/writeSample.ts`. */
+/** Writes cedar-creek.stemtally beside this file: `npm run sample`. */
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 

@@ -33,6 +33,17 @@ export async function readPhotoPaths(sql: Sql, projectId: string): Promise<Map<s
   return new Map(rows as [string, string][]);
 }
 
+/** How many of the stored project's trees this version of it lacks, or has in an older state. */
+export async function countTreesAhead(sql: Sql, { project, trees }: ProjectData): Promise<number> {
+  const [row] = await sql.raw(
+    'select json_group_array(json_array(id, updated_at)) from trees where project_id = ?',
+    [project.id],
+  );
+  const stored = JSON.parse(row![0] as string) as [id: string, updatedAt: string][];
+  const edits = new Map(trees.map(({ id, updatedAt }) => [id, updatedAt]));
+  return stored.filter(([id, updatedAt]) => updatedAt > (edits.get(id) ?? '')).length;
+}
+
 /** The name of another project that already has a record with one of these ids. */
 export async function findOtherOwner(sql: Sql, data: ProjectData): Promise<string | null> {
   const lists = [

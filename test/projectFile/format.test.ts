@@ -9,7 +9,8 @@ import { computeResults } from '@/forestry/results';
 import { treeResultAt } from '@/forestry/treeResults';
 
 import { projectFileOf } from '../../dev/samples/projectFileOf';
-import { fullProject, newDevice } from './support';
+import { fullProject } from './fullProject';
+import { newDevice } from './support';
 
 /** Where each table's rows stand in the JSON. */
 const IN_THE_FILE = {

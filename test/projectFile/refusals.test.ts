@@ -8,7 +8,8 @@ import { readProjectFile } from '@/workflows/projectFile/readProjectFile';
 
 import { projectFileOf } from '../../dev/samples/projectFileOf';
 import { holds } from '../support/properties';
-import { byIds, fullProject, inEnglish, newDevice } from './support';
+import { fullProject } from './fullProject';
+import { byIds, inEnglish, newDevice } from './support';
 
 const { bundle, pictures } = fullProject();
 const STRANGER = randomUUID();
@@ -63,6 +64,8 @@ test.each([
     () => zipSync({ ...entries, ...renamed((path) => `b/${path}`) }),
     /more than one project/,
   ],
+  ['a project file in a zip', () => zipSync({ 'North.stemtally': file }), /Unzip it/],
+  ['Zip64', claiming(UNPACKED_SIZE, 0xffffffff), /unusual compression/],
   ['a password', claiming(FLAGS, 1), /password/],
   ['broken JSON', () => withRecords(entries['project.json'].subarray(0, 90)), /not valid JSON/],
   [

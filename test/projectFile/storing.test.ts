@@ -4,7 +4,8 @@ import { deleteTree, updateTree } from '@/db/trees';
 import { computeResults } from '@/forestry/results';
 
 import { projectFileOf } from '../../dev/samples/projectFileOf';
-import { byIds, fullProject, inEnglish, newDevice } from './support';
+import { fullProject } from './fullProject';
+import { byIds, inEnglish, newDevice } from './support';
 
 const { bundle, pictures } = fullProject();
 const { id } = bundle.project;

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ColumnKey } from './columns';
 
-export interface Cell {
+interface Cell {
   index: number;
   column: ColumnKey;
 }
@@ -58,6 +58,11 @@ export class TableCursor {
     this.awaited = control ? null : keyOf(cell);
     if (control) control.focus();
     else this.extent.scrollTo(cell.index);
+  }
+
+  /** Takes the focus back from another screen, into the row that it left. */
+  returnTo(column: ColumnKey): void {
+    this.focus({ ...this.store.getState(), column });
   }
 
   /** True while the focus waits for a row to be read. A key pressed then would land on the wrong tree. */

@@ -27,6 +27,7 @@ export class TableEditor {
   private readonly locale: Locale;
   private readonly writers = new Map<string, TreeWriter>();
   private readonly unsaved = new Set<TreeWriter>();
+  private numbering = Promise.resolve(true);
   /** The cell typed in last. Older half-typed text is never accepted in passing. */
   private typing: { line: TreeLine; field: TreeField } | null = null;
 
@@ -75,10 +76,13 @@ export class TableEditor {
     };
     const number = this.fields.accept(writer.tree, field, null).value?.number;
     if (number === undefined) return settle(null);
-    // Saving first lets the check see a number that was given to another tree a moment ago.
-    return this.save()
+    // In turn, and after saving, so that the check sees a number given to another tree a moment ago.
+    this.numbering = this.numbering
+      .then(() => this.save())
       .then(() => this.db.read((sql) => checkTreeNumber(sql, writer.tree, number, this.locale)))
+      .catch((error: unknown) => explainFailure(error, this.locale))
       .then(settle);
+    return this.numbering;
   }
 
   /** Accepts the cell being typed in, if there is one; given `treeId`, only if it is that tree's. */

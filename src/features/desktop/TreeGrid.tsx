@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Loaded } from '@/components/Loaded';
@@ -50,8 +50,21 @@ export function TreeGrid({ place, editor, cursor }: TreeGridProps): ReactElement
     });
   }, [cursor, rows, columns, rowHeight]);
 
+  const away = useRef(false);
   const open = ({ tree }: TreeLine): void =>
-    void editor.release().then((saved) => saved && router.push(`/tree/${tree.id}`));
+    void editor.release().then((saved) => {
+      if (!saved || away.current) return;
+      away.current = true;
+      router.push(`/tree/${tree.id}`);
+    });
+  useFocusEffect(
+    useCallback(() => {
+      if (away.current) cursor.returnTo('open');
+      away.current = false;
+    }, [cursor]),
+  );
+
+  useEffect(() => (picking ? () => cursor.returnTo('species') : undefined), [cursor, picking]);
 
   if (rows === 0) {
     const plotState = place.plot?.isEmpty ? 'empty' : 'planned';

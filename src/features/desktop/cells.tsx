@@ -126,7 +126,10 @@ export function ButtonCell(props: ButtonCellProps): ReactElement {
   const { index, column, cursor, editor, tabbable, label, onPress, ...button } = props;
   const { primary } = usePalette();
   const control = useRef<View>(null);
-  const press = (): void => void onPress();
+  const press = (): void => {
+    cursor.arrived(index);
+    onPress();
+  };
   return (
     <CellFrame
       {...props}

@@ -11,7 +11,7 @@ import { useStored } from '@/workflows/useDatabase';
 
 import { PAGE_ROWS } from './TableCursor';
 
-export interface TreeWindow {
+interface TreeWindow {
   /** The index of the first line. */
   first: number;
   lines: TreeLine[];

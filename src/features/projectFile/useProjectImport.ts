@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useLocale } from '@/core/i18n/useLocale';
+import { countTreesAhead } from '@/db/bundles';
 import { readProject, type StoredProject } from '@/db/projects';
 import { useServices } from '@/services/useServices';
 import { confirm, inform, toast } from '@/stores/prompts';
@@ -57,20 +58,18 @@ export function useProjectImport(): { task: Task; clash: Clash | null; choose: (
     const inFile = versionIn(file);
     const settle = (placement: Placement): void =>
       task.start((report) => store(file, placement, asSteps(report, t)));
-    const losesWork = editedAfter(onDevice, inFile) || onDevice.treeCount > inFile.treeCount;
-    const question = {
-      title: words.loseWorkTitle,
-      message: words.loseWorkText,
-      label: words.replace,
-    };
+    async function replace(): Promise<void> {
+      const trees = await db.read((sql) => countTreesAhead(sql, file.bundle));
+      const message = trees > 0 ? words.losesTrees(trees) : words.losesEdits;
+      const question = { title: words.loseWorkTitle, message, label: words.replace };
+      const losesWork = trees > 0 || editedAfter(onDevice, inFile);
+      if (!losesWork || (await confirm(question))) settle({ mode: 'replace' });
+    }
     return {
       onDevice,
       inFile,
       keepBoth: () => settle({ mode: 'copy', name: copyName(inFile.name, t) }),
-      replace: () =>
-        attempt(async () => {
-          if (!losesWork || (await confirm(question))) settle({ mode: 'replace' });
-        }),
+      replace: () => attempt(replace),
     };
   }
 

@@ -5,6 +5,7 @@ import {
   BUNDLE_ENTRY,
   checkFileSize,
   checkPhotoSize,
+  FILE_EXTENSION,
   photoEntry,
   type PhotoSource,
 } from './layout';
@@ -29,7 +30,6 @@ function entriesByPath(entries: readonly ZipEntry[]): Map<string, ZipEntry> {
         t.projectFile.problems.unsafePath(path.slice(0, 100)),
       );
     }
-    if (!entry.readable) throw new Refusal('locked', ({ t }) => t.projectFile.problems.locked);
     if (byPath.has(path)) throw damaged();
     byPath.set(path, entry);
   }
@@ -39,6 +39,9 @@ function entriesByPath(entries: readonly ZipEntry[]): Map<string, ZipEntry> {
 /** A file that was unzipped and zipped again has everything inside a folder. */
 function findProjectFolder(paths: readonly string[]): string {
   const [path, another] = paths.filter((one) => `/${one}`.endsWith(`/${BUNDLE_ENTRY}`));
+  if (path === undefined && paths.some((one) => one.endsWith(`.${FILE_EXTENSION}`))) {
+    throw new Refusal('wrapped', ({ t }) => t.projectFile.problems.wrapped);
+  }
   if (path === undefined) throw refusalFor({ reason: 'foreign' });
   if (another !== undefined)
     throw new Refusal('several', ({ t }) => t.projectFile.problems.several);

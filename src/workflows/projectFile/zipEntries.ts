@@ -16,8 +16,6 @@ export interface ZipEntry {
   name: string;
   /** Once unpacked. */
   size: number;
-  /** Stored or deflated, with no password. */
-  readable: boolean;
   deflated: boolean;
   packedSize: number;
   headerAt: number;
@@ -29,6 +27,8 @@ const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
 const DIRECTORY_END = { signature: 0x06054b50, size: 22 };
 const LONGEST_COMMENT = 0xffff;
 const LARGEST_DIRECTORY = 32_000_000;
+/** Stands for a size or offset in Zip64, which no file within our limits needs. */
+const SEE_ZIP64 = 0xffffffff;
 const [STORED, DEFLATED] = [0, 8];
 /** Deflate expands a thousandfold at most, so one piece cannot exhaust the memory. */
 const DEFLATED_PIECE = 128 * 1024;
@@ -36,6 +36,7 @@ const STORED_PIECE = 4 * 1024 * 1024;
 
 export const damaged = (): Refusal =>
   new Refusal('damaged', ({ t }) => t.projectFile.problems.damaged);
+const unusual = (): Refusal => new Refusal('locked', ({ t }) => t.projectFile.problems.locked);
 
 async function readExactly(file: ZipFile, start: number, size: number): Promise<Uint8Array> {
   if (start + size > file.size) throw damaged();
@@ -52,6 +53,7 @@ async function readDirectory(file: ZipFile): Promise<Uint8Array> {
   const { u32 } = numbersIn(await readExactly(file, file.size - tailSize, tailSize));
   for (let at = tailSize - DIRECTORY_END.size; at >= 0; at--) {
     if (u32(at) !== DIRECTORY_END.signature) continue;
+    if (u32(at + 16) === SEE_ZIP64) throw unusual();
     if (u32(at + 12) > LARGEST_DIRECTORY) throw damaged();
     return readExactly(file, u32(at + 16), u32(at + 12));
   }
@@ -71,9 +73,10 @@ export async function listEntries(file: ZipFile): Promise<ZipEntry[]> {
     const nameEnd = nameAt + u16(at + 28);
     const encrypted = (u16(at + 8) & 1) === 1;
     const method = u16(at + 10);
+    const zip64 = u32(at + 24) === SEE_ZIP64;
+    if (encrypted || zip64 || (method !== STORED && method !== DEFLATED)) throw unusual();
     entries.push({
       name: decoder.decode(directory.subarray(nameAt, nameEnd)),
-      readable: !encrypted && (method === STORED || method === DEFLATED),
       deflated: method === DEFLATED,
       crc: u32(at + 16),
       packedSize: u32(at + 20),

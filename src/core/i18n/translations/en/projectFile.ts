@@ -8,7 +8,7 @@ export const projectFile = {
   includePhotos: 'Include photos',
   export: 'Export project file',
   notOnDevice: (count: number) =>
-    `Left out, for want of a picture on this device: ${n(count, 'photo', 'photos')}.`,
+    `This device has no picture for ${n(count, 'photo', 'photos')}, so neither does the file.`,
   chooseTitle: 'Carry on from another device',
   chooseText:
     'Choose a .stemtally file, exported from a project’s Export tab on a phone or the desktop.',
@@ -18,15 +18,16 @@ export const projectFile = {
     `The file had no picture for ${n(count, 'photo', 'photos')}. Everything else is here.`,
   existsTitle: 'This project is already on this device',
   existsText:
-    'Replace discards the version on this device. Keep both adds the file’s as a separate copy.',
+    'Replace discards the version on this device. Keep both adds the file’s version as a copy.',
   onDevice: 'On this device',
   inFile: 'In the file',
   editedLater: 'Edited later',
   replace: 'Replace',
   keepBoth: 'Keep both',
   loseWorkTitle: 'Replace work that the file lacks?',
-  loseWorkText:
-    'The version on this device was edited later or has more trees. Whatever is not in the file will be lost for good.',
+  losesEdits: 'The version on this device was edited later. Those edits will be lost for good.',
+  losesTrees: (count: number) =>
+    `The file lacks, or has older values for, ${n(count, 'tree', 'trees')} on this device. That work will be lost for good.`,
   copyOf: (name: string) => `${name} (copy)`,
   steps: {
     reading: 'Reading the file…',
@@ -40,6 +41,7 @@ export const projectFile = {
     notJson: 'The project’s records are damaged: they are not valid JSON in UTF-8.',
     locked:
       'The file was zipped again with a password or an unusual compression. Use it as Stemtally exported it.',
+    wrapped: 'This zip has a project file inside. Unzip it, and open the .stemtally file.',
     several: 'The file holds more than one project. Open one project file at a time.',
     newerVersion: (version: number) =>
       `This project was saved by a newer Stemtally (format ${version}). Update the app to open it.`,

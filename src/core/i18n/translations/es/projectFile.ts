@@ -9,7 +9,7 @@ export const projectFile: Dictionary['projectFile'] = {
   includePhotos: 'Incluir fotos',
   export: 'Exportar archivo de proyecto',
   notOnDevice: (count) =>
-    `Sin imagen en este dispositivo, y por eso fuera del archivo: ${n(count, 'foto', 'fotos')}.`,
+    `Este dispositivo no tiene la imagen de ${n(count, 'foto', 'fotos')}, así que el archivo tampoco.`,
   chooseTitle: 'Continúe desde otro dispositivo',
   chooseText:
     'Elija un archivo .stemtally, creado en la pestaña Exportar de un proyecto, en un teléfono o en la computadora.',
@@ -26,8 +26,10 @@ export const projectFile: Dictionary['projectFile'] = {
   replace: 'Reemplazar',
   keepBoth: 'Conservar ambos',
   loseWorkTitle: '¿Reemplazar trabajo que falta en el archivo?',
-  loseWorkText:
-    'La versión de este dispositivo se editó después o tiene más árboles. Lo que no esté en el archivo se perderá para siempre.',
+  losesEdits:
+    'La versión de este dispositivo se editó después. Esos cambios se perderán para siempre.',
+  losesTrees: (count) =>
+    `El archivo no trae, o trae con valores más antiguos, ${n(count, 'árbol', 'árboles')} de este dispositivo. Ese trabajo se perderá para siempre.`,
   copyOf: (name) => `${name} (copia)`,
   steps: {
     reading: 'Leyendo el archivo…',
@@ -41,6 +43,8 @@ export const projectFile: Dictionary['projectFile'] = {
     notJson: 'Los registros del proyecto están dañados: no son JSON válido en UTF-8.',
     locked:
       'El archivo se volvió a comprimir con contraseña o con un método poco común. Úselo tal como lo exportó Stemtally.',
+    wrapped:
+      'Este zip contiene un archivo de proyecto. Descomprímalo y abra el archivo .stemtally.',
     several: 'El archivo contiene más de un proyecto. Abra un archivo de proyecto a la vez.',
     newerVersion: (version) =>
       `Este proyecto se guardó con un Stemtally más nuevo (formato ${version}). Actualice la aplicación para abrirlo.`,

@@ -9,7 +9,7 @@ export const projectFile: Dictionary['projectFile'] = {
   includePhotos: 'Incluir fotos',
   export: 'Exportar arquivo de projeto',
   notOnDevice: (count) =>
-    `Sem imagem neste aparelho, e por isso fora do arquivo: ${n(count, 'foto', 'fotos')}.`,
+    `Este aparelho não tem a imagem de ${n(count, 'foto', 'fotos')}, então o arquivo também não.`,
   chooseTitle: 'Continue de outro aparelho',
   chooseText:
     'Escolha um arquivo .stemtally, criado na aba Exportar de um projeto, no celular ou no computador.',
@@ -26,8 +26,10 @@ export const projectFile: Dictionary['projectFile'] = {
   replace: 'Substituir',
   keepBoth: 'Manter os dois',
   loseWorkTitle: 'Substituir trabalho que falta no arquivo?',
-  loseWorkText:
-    'A versão deste aparelho foi editada depois ou tem mais árvores. O que não estiver no arquivo será perdido para sempre.',
+  losesEdits:
+    'A versão deste aparelho foi editada depois. Essas alterações serão perdidas para sempre.',
+  losesTrees: (count) =>
+    `O arquivo não traz, ou traz com valores mais antigos, ${n(count, 'árvore', 'árvores')} deste aparelho. Esse trabalho será perdido para sempre.`,
   copyOf: (name) => `${name} (cópia)`,
   steps: {
     reading: 'Lendo o arquivo…',
@@ -41,6 +43,7 @@ export const projectFile: Dictionary['projectFile'] = {
     notJson: 'Os registros do projeto estão danificados: não são JSON válido em UTF-8.',
     locked:
       'O arquivo foi recompactado com senha ou com um método incomum. Use-o como o Stemtally o exportou.',
+    wrapped: 'Este zip contém um arquivo de projeto. Descompacte-o e abra o arquivo .stemtally.',
     several: 'O arquivo contém mais de um projeto. Abra um arquivo de projeto por vez.',
     newerVersion: (version) =>
       `Este projeto foi salvo por um Stemtally mais novo (formato ${version}). Atualize o aplicativo para abri-lo.`,

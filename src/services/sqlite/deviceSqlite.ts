@@ -1,11 +1,12 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import type { SQLiteStatement } from 'expo-sqlite';
 
+import { openFile } from './openFile';
 import type { SqlConnection, SqlValue } from './types';
 
 const KEPT_STATEMENTS = 100;
 
 export async function openDeviceSqlite(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('stemtally.db');
+  const database = await openFile('stemtally.db');
   /** Least recently used first. */
   const prepared = new Map<string, SQLiteStatement>();
 

@@ -5,7 +5,7 @@ export const settings: Dictionary['settings'] = {
   display: 'Presentación',
   units: 'Unidades',
   unitSystems: {
-    metric: 'Métricas (cm, m, ha)',
+    metric: 'Métricas',
     us: 'EE. UU. (in, ft, ac)',
   },
   language: 'Idioma',

@@ -5,7 +5,7 @@ export const settings: Dictionary['settings'] = {
   display: 'Exibição',
   units: 'Unidades',
   unitSystems: {
-    metric: 'Métricas (cm, m, ha)',
+    metric: 'Métricas',
     us: 'EUA (in, ft, ac)',
   },
   language: 'Idioma',

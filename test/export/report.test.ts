@@ -75,6 +75,13 @@ describe('the report', () => {
     expect(text).toContain('A sampling error needs another plot in: Unit 1.');
   });
 
+  it('gives the sample size before any plot is measured', async () => {
+    const builder = new ProjectBuilder();
+    builder.unit();
+    [100, 120, 80].forEach((volume) => builder.pilotValue(volume));
+    expect((await reportOf(builder.data)).text).toMatch(/CV 20 %.* 49\.3 %.*Required plots 17/);
+  });
+
   it('holds nothing of the units and sections that were left out', async () => {
     const { data } = sampleProject();
     const { html, titles } = await reportOf(data, {

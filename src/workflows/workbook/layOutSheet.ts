@@ -11,7 +11,7 @@ const WIDTH = { least: 8, most: 60, padding: 2, filter: 3 };
 
 /** What XML cannot hold, and text that Excel would take for one of its own `_x0041_` escapes. */
 const UNWRITABLE = /[\ud800-\udfff\ufffe\uffff]|_(?=x[\da-f]{4}_)/giu;
-const writable = (text: string): string =>
+export const writable = (text: string): string =>
   text.replace(UNWRITABLE, (found) => (found === '_' ? '_x005F_' : '\ufffd'));
 
 /** Spreadsheets know no time zones, so a time is written as the device's clock showed it. */

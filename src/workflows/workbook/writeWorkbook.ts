@@ -2,7 +2,7 @@ import { unzipSync, Zip, ZipDeflate } from 'fflate';
 import type { WorkSheet } from 'xlsx';
 
 import { dressHeaders } from './dressHeaders';
-import { layOutSheet } from './layOutSheet';
+import { layOutSheet, writable } from './layOutSheet';
 import type { Sheet } from './sheet';
 
 /** Lower numbers belong to built-in formats, some of which readers take for dates. */
@@ -50,7 +50,7 @@ async function uncompressedBook(
   await onStep?.({ stage: 'writing', fraction: 0.2 });
   const SSF: Record<number, string> = { 0: 'General' };
   [...formats].forEach((format, index) => (SSF[FIRST_CUSTOM_FORMAT + index] = format));
-  Object.assign(book, { SSF, Props: { Title: title } });
+  Object.assign(book, { SSF, Props: { Title: writable(title) } });
   // Where there is no Buffer this type gives a Uint8Array; `array` would go through a string.
   return write(book, { bookType: 'xlsx', type: 'buffer', bookSST: true }) as Uint8Array;
 }

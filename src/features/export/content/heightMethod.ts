@@ -1,4 +1,4 @@
-import { HEIGHTS_PER_CURVE, type HeightCurve } from '@/forestry/heightCurves';
+import { HEIGHTS_PER_CURVE, LOWEST_CURVE_VALUE, type HeightCurve } from '@/forestry/heightCurves';
 import { BREAST_HEIGHT_M } from '@/forestry/tree';
 import { treeResultAt } from '@/forestry/treeResults';
 import { LIMITS } from '@/model/limits';
@@ -9,7 +9,6 @@ import type { Source } from './source';
 import { tableOf, type Table } from './table';
 
 const CURVE_DIGITS = 4;
-const LOWEST_CURVE_VALUE = 0.1;
 
 /** The curves that gave a height to any of the trees, for diameters in the reader's unit. */
 function curveTable(source: Source): Table {

@@ -45,7 +45,7 @@ export function preSamplingBlocks({ t, format, project, results, whole }: Source
     toGo: [words.toGo, ({ stillNeeded }) => stillNeeded, 'count'],
   });
   const typed = whole.inventory.pilotValues.map(({ volumeM3Ha }) =>
-    format.brief('volumePerArea', volumeM3Ha, 4),
+    format.brief('volumePerArea', volumeM3Ha),
   );
   return present<Block>(
     title,

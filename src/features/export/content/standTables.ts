@@ -42,7 +42,9 @@ export function speciesTable(source: Source): Table {
     name: string,
     describe: (species: Species) => string | null,
   ): Column<SpeciesRow> => [workbook.sourceOf(name), ({ species }) => describe(species)];
-  const cited = (one: Origin | null): string | null => one && describeOrigin(one, source);
+  // The screens say "Your value", which a client would take to mean theirs.
+  const cited = (one: Origin | null): string | null =>
+    one && (one.level === 'user' ? workbook.ownValue : describeOrigin(one, source));
 
   return tableOf(source.species, {
     species: [terms.species, ({ species }) => nameOf(species, source)],

@@ -36,6 +36,8 @@ interface Part {
 
 const always = (): boolean => true;
 const isMeasured = ({ results }: Source): boolean => results.overall !== null;
+const hasSample = (source: Source): boolean =>
+  source.sampled && (isMeasured(source) || source.results.inventory.pilotValues.length > 0);
 const isStocked = ({ species }: Source): boolean => species.length > 0;
 
 const list = (records: 'plots' | 'trees', build: (source: Source) => ReportBlock[]): Part => ({
@@ -57,7 +59,7 @@ function photoSection(source: Source, { photos }: Extras): ReportBlock[] {
 /** The sections that follow the summary. The long lists come after the signatures, as appendices. */
 const PARTS = {
   units: { build: unitSection, applies: isMeasured },
-  sampling: { build: samplingSection, applies: (source) => source.sampled && isMeasured(source) },
+  sampling: { build: samplingSection, applies: hasSample },
   species: { build: speciesSection, applies: isStocked },
   stand: { build: standSection, applies: isStocked },
   products: { build: productSection, applies: hasProducts },

@@ -112,11 +112,12 @@ export function unitSection(source: Source): ReportBlock[] {
 export function samplingSection(source: Source): ReportBlock[] {
   const { t, format, results } = source;
   const { captions } = t.report;
+  if (!results.overall) return preSamplingBlocks(source);
   const statistics = statisticsTable(source, ['volume']).only([
     ...(['unit', 'plots', 'mean', 'sd', 'cv', 'se', 'df', 't'] as const),
     ...(['error', 'errorPct', 'lower', 'upper'] as const),
   ]);
-  const limits = estimateTable(source, measureRows(results.overall!, MEASURES, source));
+  const limits = estimateTable(source, measureRows(results.overall, MEASURES, source));
   return present<ReportBlock>(
     captioned(
       captions.statistics(format.unit('volumePerArea').symbol),

@@ -51,6 +51,7 @@ h3 { margin: 14pt 0 4pt; font-size: 10.5pt; color: ${primary}; }
 h2, h3, caption { break-after: avoid; break-inside: avoid; }
 .prose { margin: 4pt 0; white-space: pre-line; }
 .note { margin: 4pt 0; font-size: 8pt; color: ${muted}; }
+.note + .note { margin-top: -3pt; }
 table + .note, figure + .note, .formula { break-before: avoid; }
 .formula { padding: 1.5pt 10pt; border-left: 2pt solid ${border}; white-space: pre-wrap; }
 ul { padding-left: 13pt; }

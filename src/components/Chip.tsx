@@ -18,9 +18,18 @@ interface ChipProps {
   italic?: boolean;
   /** What a screen reader says, where the label is abbreviated. */
   spoken?: string;
+  disabled?: boolean;
 }
 
-export function Chip({ label, onPress, selected, icon, italic, spoken }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  italic,
+  spoken,
+  disabled,
+}: ChipProps): ReactElement {
   const palette = usePalette();
   const Icon = selected ? Check : icon;
   const tone = selected ? 'onPrimary' : 'text';
@@ -32,6 +41,7 @@ export function Chip({ label, onPress, selected, icon, italic, spoken }: ChipPro
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={spoken}
+      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.chip, colors]}
     >

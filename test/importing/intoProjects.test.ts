@@ -188,8 +188,8 @@ test('units’ areas are read from a table of their own', async () => {
 
 describe.each(['en', 'es', 'pt'])('our own Trees sheet, written in %s,', (language) => {
   test.each([
-    ['metric', 'full', 6, {}],
-    ['us', 'audit', 6, { stemMeasure: 'girth' }],
+    ['metric', 'audit', 6, {}],
+    ['us', 'full', 6, { stemMeasure: 'girth' }],
     ['us', 'full', 0, { heightKind: 'merchantable' }],
   ])('imports again from a %s %s workbook', async (system, workbookKind, plots, project) => {
     const original = syntheticProject({ trees: 90, plots, units: 2, species: 3, project });
@@ -231,7 +231,7 @@ describe.each(['en', 'es', 'pt'])('our own Trees sheet, written in %s,', (langua
     const imported = await importInto(await databaseWith(), bytes, { details });
     expect(original.trees.filter(({ heightM }) => heightM === null).length).toBeGreaterThan(40);
     expect(described(imported)).toEqual(described(original));
-    expect(imported.project.heightKind).toBe(original.project.heightKind);
+    expect(imported.project).toMatchObject(project);
 
     const { areasHa } = await readAreaList(fileOf(bytes), ['Unit 1', 'Unit 2'], english);
     expect([...areasHa.values()]).toEqual([20, 20]);

@@ -57,6 +57,14 @@ test('totals, footnotes and a repeated header are listed, and are neither trees 
   expect(list).toMatchObject({ rows: 3, refused: [] });
 });
 
+test('a row split by an unquoted decimal comma is refused, not read askew', async () => {
+  const list = await read('Plot,DAP,Ht\n1,22,15,\n1,12,5,10');
+  expect(valuesOf(list.stems, 'dbhCm')).toEqual([22]);
+  expect(list.refused).toEqual([
+    { row: 3, text: expect.stringMatching(/more cells than the header/) },
+  ]);
+});
+
 test('a tally’s counts are asked about, and make that many trees', async () => {
   const list = await read('Diámetro;Nº pies\n10;3\n15;1\n20;0');
   expect(valuesOf(list.stems, 'dbhCm')).toEqual([10, 10, 10, 15]);

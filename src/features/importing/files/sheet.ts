@@ -25,6 +25,7 @@ export const MEGABYTE = 1024 * 1024;
 export const HEAD_ROWS = 50;
 
 const PLAIN_WORD = /^[!-~]*$/;
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const NO_VALUE = /^(#?n\/?a|n\/d|s\/d|nan|null|[-–—.?]*)$/i;
 
 /** What a cell says, without stray spaces or invisible characters. */
@@ -34,6 +35,7 @@ export function cellText(cell: Cell): string {
   if (PLAIN_WORD.test(text)) return text;
   return text
     .normalize('NFC')
+    .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();
 }

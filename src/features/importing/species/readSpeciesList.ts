@@ -12,7 +12,7 @@ import { nameKey } from '@/workflows/species/spelling';
 import type { Row } from '../files/sheet';
 import { inAnyLanguage } from '../tables/headers';
 import { labelIn, textIn } from '../tables/Column';
-import { eachListRow, type Remark } from '../tables/listRows';
+import { eachListRow, spillsOver, type Remark } from '../tables/listRows';
 import { measureReader } from '../tables/measureReader';
 import { speciesIn } from '../tables/speciesColumns';
 import type { SpeciesLayout } from './speciesLayout';
@@ -92,6 +92,7 @@ export function readSpeciesList(
   }
 
   function speciesOf(row: Row, number: number): Reading<Species> {
+    if (spillsOver(row, layout.table)) return { error: words.spillsOver };
     const scientific = speciesIn(row, layout.names);
     const written = scientific || textIn(row, commonName);
     const name = ownByName.has(nameKey(written))

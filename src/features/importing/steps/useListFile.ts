@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Locale } from '@/core/i18n/locale';
 import { useLocale } from '@/core/i18n/useLocale';
 import { useServices } from '@/services/useServices';
+import { loadCatalog } from '@/workflows/species/loadCatalog';
 import { useTask, type Task } from '@/workflows/useTask';
 
 import type { Spreadsheet } from '../files/readSheets';
@@ -42,6 +43,8 @@ export function useListFile<Layout>(
 
   const pick = (): void =>
     opening.start(async (report) => {
+      // The preview will need it, and says so itself if it cannot be loaded.
+      loadCatalog().catch(() => undefined);
       const picked = await picker.pick('spreadsheet');
       if (!picked) return;
       const label = locale.t.importing.reading;

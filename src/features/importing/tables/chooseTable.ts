@@ -15,6 +15,8 @@ export interface Table {
   rows: readonly Row[];
   /** The number that the spreadsheet gives the first of them. */
   firstNumber: number;
+  /** How many cells the header has, blank ones too. */
+  headerWidth: number;
 }
 
 /** Each answer has the file interpreted afresh, and what its columns have worked out still holds. */
@@ -32,7 +34,15 @@ function tableAt(sheet: Sheet, at: number, kind: ListKind): Table {
   const columns = range(width).map(
     (index) => new Column(index, readHeader(titles[index] ?? ''), rows),
   );
-  const table = { id, sheetName: sheet.name, columns, rows, firstNumber: at + depth + 1 };
+  const headerWidth = at === NO_HEADER ? width : titles.length;
+  const table = {
+    id,
+    sheetName: sheet.name,
+    columns,
+    rows,
+    firstNumber: at + depth + 1,
+    headerWidth,
+  };
   lastTables.set(sheet, table);
   return table;
 }

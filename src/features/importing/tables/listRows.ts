@@ -13,6 +13,10 @@ export interface Remark {
 const SUMMARY =
   /^\s*(((sub|grand)[ -]?)?tota(l|ls|is|les)\b.{0,40}|(sum|suma|soma|somat[oó]rio|mean|average|m[eé]dia|promedio|m[aá]x(im(o|um))?|m[ií]n(im(o|um))?)[\s:.]*)$/i;
 
+/** A decimal comma without quotes, in a file separated by commas, shifts every cell after it. */
+export const spillsOver = (row: Row, { headerWidth }: Table): boolean =>
+  row.length > headerWidth && row.findLastIndex(isFilled) >= headerWidth;
+
 interface RowSigns {
   /** Where, besides its first cell, a row may say "Total" or repeat the header. */
   telling: readonly (Column | undefined)[];

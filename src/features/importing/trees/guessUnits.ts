@@ -16,6 +16,8 @@ const THICK_MEDIAN = 60;
 /** In metres, for all but a stand's tallest trees. */
 const TALLEST = 65;
 const TALLEST_IN_FEET = 200;
+/** Heights below this many feet are more likely counts of logs. */
+const MOST_LOGS = 7;
 /** Metres per centimetre. Even merchantable boles are more slender than this. */
 const SQUATTEST = 0.12;
 
@@ -68,7 +70,7 @@ export function guessSizeUnit(sizes: Column, { isGirth, heights, system }: SizeC
 export function guessHeightUnit(heights: Column, sizeUnit: FileUnit | undefined): UnitGuess {
   const stated = statedGuess(heights, CONVERSIONS.height, (m) => within(m, LIMITS.merchHeightM));
   if (stated) return stated;
-  if (sizeUnit === 'in') return { guess: 'ft', doubtful: false };
+  if (sizeUnit === 'in') return { guess: 'ft', doubtful: heights.quantile(0.5) < MOST_LOGS };
 
   const tall = heights.quantile(heights.numbers.length < 20 ? 0.5 : 0.9);
   if (tall > 10 * TALLEST) return { guess: 'cm', doubtful: true };

@@ -22,6 +22,9 @@ export interface SizeLayout {
 
 const US_HEADERS = /^(spcd|statuscd|tpa)\b/;
 
+/** Rounded so that the girth of a DBH just at its limit is within it too. */
+const diameterOf = (girth: number): number => Number((girth / Math.PI).toPrecision(12));
+
 /** Two full columns that nearly agree are a caliper's two readings. */
 function lookCrosswise(first: Column, [second, third]: Column[]): boolean {
   if (third || second?.numbers.length !== first.numbers.length) return false;
@@ -53,7 +56,7 @@ export function layOutSizes(chooser: ColumnChooser): SizeLayout | null {
   const guess = guessSizeUnit(column, { isGirth, heights: heightColumns(chooser)[0], system });
   const size: Measure = {
     ...chooser.measure(column, CONVERSIONS.diameter, guess),
-    derive: isGirth ? (girthCm) => girthCm / Math.PI : undefined,
+    derive: isGirth ? diameterOf : undefined,
   };
 
   const names = further.map(({ name }) => name).join(', ');

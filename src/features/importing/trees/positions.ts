@@ -28,7 +28,7 @@ function looksLikeDegrees(column: Column): boolean {
     .flatMap((cell) => readWritten(cell, null).readings[0] ?? []);
   const step = median(pairs(values), ([a, b]) => Math.abs(a - b)) ?? 0;
   const precise = values.some((value) => Number(value.toFixed(3)) !== value);
-  return precise && step < 0.01 && values.every((value) => within(value, LIMITS.lon));
+  return precise && step < 0.01 && within(column.quantile(0.5), LIMITS.lon);
 }
 
 const isEasting = (column: Column): boolean => within(column.quantile(0.5), UTM_EASTINGS);

@@ -7,6 +7,7 @@ import { nameKey } from '@/workflows/species/spelling';
 import type { Row } from '../files/sheet';
 import { partsOf } from '../tables/cellNumbers';
 import { labelIn, textIn } from '../tables/Column';
+import { spillsOver } from '../tables/listRows';
 import { measureReader, type CellReading } from '../tables/measureReader';
 import { remembering } from '../tables/remembering';
 import { speciesIn } from '../tables/speciesColumns';
@@ -83,6 +84,7 @@ export function entryReader(
     const isUnmeasured = dbhsCm.length + refusals.length === 0;
     const count = readCount?.(cells[layout.count!.index]);
     const problem =
+      (spillsOver(cells, layout.table) && words.spillsOver) ||
       (isUnmeasured && noSize) ||
       count?.error ||
       (count?.value === 0 && words.noneCounted) ||

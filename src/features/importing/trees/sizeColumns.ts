@@ -1,11 +1,13 @@
 import { greatest, groups, sum, zip } from 'd3-array';
 
+import type { Cell } from '../files/sheet';
 import { partsOf } from '../tables/cellNumbers';
 import type { Column } from '../tables/Column';
 import type { ColumnChooser } from '../tables/ColumnChooser';
 import { TREE_WORDS } from './treeWords';
 
-const SIZES_BY_RANK = zip(TREE_WORDS.diameter, TREE_WORDS.girth);
+/** Girth comes first, since a diameter beside it is worked out from it. */
+const SIZES_BY_RANK = zip(TREE_WORDS.girth, TREE_WORDS.diameter);
 /** The names that leave no doubt about what was measured. */
 export const SURE_SIZES = SIZES_BY_RANK.slice(0, 2).flat();
 /** Between girth and diameter, and between units. */
@@ -39,6 +41,8 @@ export function sameMeasurement(a: Column, b: Column): boolean {
   return FACTORS.some((factor) => Math.abs(ratio - Math.log(factor)) < 0.03);
 }
 
+const stemsIn = (cell: Cell): number => (Number(cell) === 0 ? 0 : partsOf(cell).length);
+
 /** Guesses the column that gives the most stems, and of several years the latest. */
 export function chooseSizeColumn(chooser: ColumnChooser): Column | undefined {
   const words = chooser.locale.t.importing;
@@ -52,7 +56,7 @@ export function chooseSizeColumn(chooser: ColumnChooser): Column | undefined {
   const [guess, ...sequels] =
     greatest(
       heads.map((head) => [head, ...sequelsOf(head, chooser)]),
-      (columns) => sum(columns, ({ cells }) => sum(cells, (cell) => partsOf(cell).length)),
+      (columns) => sum(columns, ({ cells }) => sum(cells, stemsIn)),
     ) ?? [];
   const rivals = all.filter((column) => column !== guess && !sequels.includes(column));
   const doubtful =

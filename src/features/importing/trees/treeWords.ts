@@ -11,7 +11,8 @@ const WHICH = '(?: (?:stem |fuste )?\\d+|\\s[a-h])?';
 
 const HEIGHT = '(?:height|hgt|ht|altura|alt|h)';
 const MEASURED = '(?:measured|meas|medida|obs|observed|observada|real)';
-const MERCHANTABLE = '(?:merchantable|merch|commercial|comercial|com|bole|fuste|fustal|saw)';
+const MERCHANTABLE =
+  '(?:merchantable|merch|commercial|comercial|com|bole|fuste(?: limpio)?|fustal|saw)';
 const ESTIMATED = '(?:est|estim\\w+|pred\\w*|calc\\w*|model\\w*|fitted|imputed|adj|ajust\\w+)';
 
 const STRATUM = 'stratum|strata|estrato';
@@ -53,7 +54,7 @@ export const TREE_WORDS = {
   ...NAME_WORDS,
   diameter: [
     named(
-      `(?:(?:dbh|dap)(?: bh)?|dn|d 130?|(?:d|${DIAMETER}) (?:${AT_BREAST}|dbh|dap))${OVER_BARK}${WHICH}`,
+      `(?:(?:tree )?(?:dbh|dap)(?: bh| ${DIAMETER} ${AT_BREAST})?|dn|d 130?|(?:d|${DIAMETER}) (?:${AT_BREAST}|dbh|dap))${OVER_BARK}${WHICH}`,
     ),
     named(`(?:tree |stem |trunk )?${DIAMETER}${OVER_BARK}${WHICH}`),
     named(`d${WHICH}`),
@@ -61,7 +62,7 @@ export const TREE_WORDS = {
   ],
   girth: [
     named(
-      `(?:(?:cap|gbh|pap)(?: bh)?|c 130?|${GIRTH} (?:${AT_BREAST}|cap|gbh))${OVER_BARK}${WHICH}`,
+      `(?:(?:cap|gbh|pap)(?: bh| ${GIRTH} ${AT_BREAST})?|c 130?|${GIRTH} (?:${AT_BREAST}|cap|gbh))${OVER_BARK}${WHICH}`,
     ),
     named(`(?:tree |stem |trunk |normal )?${GIRTH}${OVER_BARK}${WHICH}`),
     // CBH is also the height of the crown's base.
@@ -90,7 +91,9 @@ export const TREE_WORDS = {
   dead: [named(`(?:is )?(?:dead|mort[ao]|muert[ao]|mortality|snag)${WHICH}`)],
   live: [named('(?:is )?(?:live|alive|living|viv[ao])')],
   status: [
-    labelled(`(?:tree |df )?status${WHICH}|(?:live|alive)(?: or)? dead|viv[ao] (?:mort|muert)[ao]`),
+    labelled(
+      `(?:tree |plant |df )?status${WHICH}|(?:live|alive)(?: or)? dead|viv[ao] (?:mort|muert)[ao]`,
+    ),
     labelled('situacao|estado|condition|condicao|condicion|vitality|vitalidade?'),
   ],
   /** Columns that sometimes say "dead" among other things. */
@@ -127,7 +130,7 @@ export const TREE_LIST: ListKind = {
 /** What cells say, as `nameKey` gives them. */
 export const CELL_WORDS = {
   dead: /^((standing|arvore|arbol) )?((dead|snag|sec[ao])( (standing|tree|em pe|en pie))?$|(mort[ao]s?|muert[ao]s?|morreu)\b)/,
-  live: /^(a|l|v|li|live|alive|living|viv[ao]|normal|ok|healthy|san[ao]|sadi[ao]|good|fair|poor|buen[ao]|boa|bom|regular|mal[ao]|ruim|draft|borrador|rascunho)$/,
+  live: /^(a|l|v|li|live( .+)?|alive|living|viv[ao]|normal|ok|healthy|san[ao]|sadi[ao]|good|fair|poor|buen[ao]|boa|bom|regular|mal[ao]|ruim|draft|borrador|rascunho)$/,
   yes: /^(1|x|y|s|t|yes|si|sim|true|verdadero|verdadeiro)$/,
   no: /^(0|n|f|no|nao|false|falso)$/,
   estimated: new RegExp(`^(e|${ESTIMATED})$`),

@@ -112,6 +112,8 @@ export const importing = {
   remarks: {
     summary: (label: string) => `A summary row (“${label}”).`,
     footnote: (text: string) => `A note (“${text}”).`,
+    spillsOver:
+      'It has more cells than the header, so they may be shifted. Look for a stray separator or an unquoted decimal comma.',
     headerAgain: 'The header again.',
     noValue: (name: string) => `No value in “${name}”.`,
     noneCounted: 'It counts no trees.',

@@ -114,6 +114,8 @@ export const importing: Dictionary['importing'] = {
   remarks: {
     summary: (label) => `Fila de resumen («${label}»).`,
     footnote: (text) => `Una nota («${text}»).`,
+    spillsOver:
+      'Tiene más celdas que el encabezado, así que pueden estar corridas. Busque un separador de más o una coma decimal sin comillas.',
     headerAgain: 'El encabezado, repetido.',
     noValue: (name) => `Falta el valor de «${name}».`,
     noneCounted: 'No cuenta ningún árbol.',

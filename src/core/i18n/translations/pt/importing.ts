@@ -113,6 +113,8 @@ export const importing: Dictionary['importing'] = {
   remarks: {
     summary: (label) => `Linha de resumo (“${label}”).`,
     footnote: (text) => `Uma nota (“${text}”).`,
+    spillsOver:
+      'Tem mais células que o cabeçalho, então elas podem estar deslocadas. Procure um separador a mais ou uma vírgula decimal sem aspas.',
     headerAgain: 'O cabeçalho, repetido.',
     noValue: (name) => `Falta o valor de “${name}”.`,
     noneCounted: 'Não conta nenhuma árvore.',

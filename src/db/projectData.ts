@@ -12,7 +12,7 @@ import * as tables from './schema';
 import { readProjectTrees } from './treeRows';
 
 /** Everything in a project but its trees, which are the costly part. Null if it does not exist. */
-export async function readProjectOutline(
+async function readProjectOutline(
   sql: Sql,
   projectId: string,
 ): Promise<Omit<ProjectData, 'trees'> | null> {

@@ -5,6 +5,7 @@ import { DESK } from '../../dev/browser/chromium';
 import { serveWebBuild } from '../../dev/browser/site';
 import {
   button,
+  createProject,
   field,
   heading,
   recordTree,
@@ -103,6 +104,18 @@ test('a second tab waits, and takes over when the first one closes', async ({ pa
   await recordTree(page, '32', '21');
   await page.close();
   await expect(button(second, /^Test A/)).toContainText('2 trees');
+});
+
+test('a page that is slow to let go of the database is waited for', async ({ page, context }) => {
+  // As after a reload in mid-statement, this page has the file and no longer the lock.
+  await page.addInitScript(() => (navigator.locks.request = (_name, _options, hold) => hold({})));
+  await page.goto('/');
+  await createProject(page);
+  const next = await context.newPage();
+  await next.goto('/');
+  await next.waitForEvent('load');
+  await page.close();
+  await expect(button(next, /^Test A/)).toBeVisible();
 });
 
 test('it asks the browser to keep its data', async ({ page }) => {

@@ -62,7 +62,7 @@ export const TREE_WORDS = {
   ],
   girth: [
     named(
-      `(?:(?:cap|gbh|pap)(?: bh| ${GIRTH} ${AT_BREAST})?|c 130?|${GIRTH} (?:${AT_BREAST}|cap|gbh))${OVER_BARK}${WHICH}`,
+      `(?:(?:cap|gbh|pap)(?: bh| ${GIRTH} ${AT_BREAST})?|girth|c 130?|${GIRTH} (?:${AT_BREAST}|cap|gbh))${OVER_BARK}${WHICH}`,
     ),
     named(`(?:tree |stem |trunk |normal )?${GIRTH}${OVER_BARK}${WHICH}`),
     // CBH is also the height of the crown's base.

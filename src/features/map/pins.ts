@@ -18,7 +18,9 @@ export interface Pin extends LatLon, Contents {
   members: () => MapFeature[];
 }
 
-const APART_PX = 52;
+/** A few places each keep a pin until their symbols would touch. A crowd needs room for its counts. */
+const APART_PX = { few: 32, crowd: 60 };
+const CROWD_FROM = 150;
 const STEPS_PER_ZOOM = 4;
 /** Pins just beyond the edge are there already when the map is dragged. */
 const MARGIN_PX = 100;
@@ -39,6 +41,8 @@ export function clusterFeatures(features: readonly MapFeature[]): (viewport: Vie
       properties: { lead, places: 1 - photos, photos },
     };
   });
+  const crowded = features.filter(({ kind }) => kind !== 'photo').length >= CROWD_FROM;
+  const radius = APART_PX[crowded ? 'crowd' : 'few'];
   const levels: Supercluster<Contents, Contents>[] = [];
 
   return (viewport) => {
@@ -48,7 +52,7 @@ export function clusterFeatures(features: readonly MapFeature[]): (viewport: Vie
       minZoom: zoom,
       maxZoom: zoom,
       extent: worldPx(step / STEPS_PER_ZOOM - zoom),
-      radius: APART_PX,
+      radius,
       reduce: absorb,
     }).load(points));
     const from = fromScreen({ x: -MARGIN_PX, y: viewport.height + MARGIN_PX }, viewport);

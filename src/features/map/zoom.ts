@@ -14,17 +14,24 @@ import {
 export const ZOOM = { min: 1, stand: 17, max: 21 } as const;
 export const WHOLE_WORLD: Viewpoint = { lat: 15, lon: -30, zoom: ZOOM.min };
 
-/** Keeps fitted pins clear of the map's edges, buttons and scale. */
-const INSET_PX = 80;
+/** Keeps fitted pins and their labels clear of the map's edges, its scale and its buttons. */
+const INSET = { top: 56, right: 76, bottom: 48, left: 24 };
 
-export function fitView(places: readonly LatLon[], size: Size, maxZoom: number): Viewpoint {
-  const inner = (side: number): number => Math.max(side - 2 * INSET_PX, side / 3);
-  const fitted = fitPlaces(
-    places,
-    { width: inner(size.width), height: inner(size.height) },
-    maxZoom,
+export function fitView(
+  places: readonly LatLon[],
+  { width, height }: Size,
+  maxZoom: number,
+): Viewport {
+  const { top, right, bottom, left } = INSET;
+  const clear = {
+    width: Math.max(width - left - right, width / 3),
+    height: Math.max(height - top - bottom, height / 3),
+  };
+  const fitted = fitPlaces(places, clear, maxZoom);
+  return dragged(
+    { ...fitted, zoom: Math.max(fitted.zoom, ZOOM.min), width, height },
+    { x: (left - right) / 2, y: (top - bottom) / 2 },
   );
-  return { ...fitted, zoom: Math.max(fitted.zoom, ZOOM.min) };
 }
 
 /** Zooms by some steps, keeping in place the ground under `focus`, which is by default the middle. */

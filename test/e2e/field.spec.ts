@@ -120,6 +120,7 @@ test('a project’s photo with no fix has no position, and can be deleted', asyn
   await tap(page, 'Photo: No position');
   await tap(page, 'Delete photo');
   await answer(page, 'Delete');
-  await expect(button(page, 'Take photo')).toHaveText('Take photo');
+  await heading(page, 'Test A').waitFor();
+  await expect(button(page, /^Photo:/)).toHaveCount(0);
   await expect.poll(() => countPhotoFiles(page)).toBe(0);
 });

@@ -26,7 +26,7 @@ afterEach(() => {
   act(() => void useMapSource.setState(useMapSource.getInitialState()));
 });
 
-/** One planned plot on the equator, which the map shows at zoom 18, at (154, 224): the middle of its clear part. */
+/** One planned plot on the equator, which the map shows at zoom 18, at (162, 224): the middle of its clear part. */
 async function openMap({ services, android } = {}) {
   const builder = new ProjectBuilder();
   builder.plot(builder.unit(), { lat: 0, lon: 30 });
@@ -93,13 +93,13 @@ test('tiles of what was viewed online are kept, and show on the offline map', as
 test('the grid map is dragged, pinched and long-pressed', async () => {
   useMapSource.setState({ preferTiles: true });
   await openMap();
-  expect(pin()).toHaveStyle({ left: expect.closeTo(154 - 24), top: expect.closeTo(224 - 24) });
+  expect(pin()).toHaveStyle({ left: expect.closeTo(162 - 24), top: expect.closeTo(224 - 24) });
   await perform('drag', [
     { translationX: 0, translationY: 0 },
     { translationX: 0, translationY: 0 },
     { translationX: 50, translationY: 0 },
   ]);
-  const focus = { focalX: 154, focalY: 224 };
+  const focus = { focalX: 162, focalY: 224 };
   await perform('pinch', [
     { ...focus, scale: 1 },
     { ...focus, scale: 1 },
@@ -108,7 +108,7 @@ test('the grid map is dragged, pinched and long-pressed', async () => {
   expect(screen.getByLabelText('Scale: 20 m')).toBeOnTheScreen();
 
   // The plot was dragged 50 px from the focus, and the pinch doubled that.
-  await perform('hold', [{ state: State.ACTIVE, x: 254, y: 224 }]);
+  await perform('hold', [{ state: State.ACTIVE, x: 262, y: 224 }]);
   expect(await screen.findByDisplayValue('30.000000')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Point 1')).toBeOnTheScreen();
 });

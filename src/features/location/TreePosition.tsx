@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 
 import { readTree } from '@/db/treeQueries';
 import { NO_POSITION } from '@/model/fields';
@@ -7,7 +8,11 @@ import { useStored } from '@/workflows/useDatabase';
 import { PositionLine } from './PositionLine';
 
 export function TreePosition({ treeId }: { treeId: string }): ReactElement {
-  const { data } = useStored(['treePosition', treeId], (sql) => readTree(sql, treeId));
+  // A position is set on another screen, so it is read on return from there, not on every keystroke.
+  const { data, refetch } = useStored(['treePosition', treeId], (sql) => readTree(sql, treeId), {
+    once: true,
+  });
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const { lat, lon, accuracyM } = data ?? NO_POSITION;
   return <PositionLine id={treeId} lat={lat} lon={lon} accuracyM={accuracyM} />;
 }

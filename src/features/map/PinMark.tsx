@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   caption: {
     position: 'absolute',
     top: 51,
-    maxWidth: 96,
+    maxWidth: 80,
     paddingHorizontal: space.xs,
     borderRadius: 4,
   },

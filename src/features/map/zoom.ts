@@ -15,7 +15,7 @@ export const ZOOM = { min: 1, stand: 17, max: 21 } as const;
 export const WHOLE_WORLD: Viewpoint = { lat: 15, lon: -30, zoom: ZOOM.min };
 
 /** Keeps fitted pins and their labels clear of the map's edges, its scale and its buttons. */
-const INSET = { top: 56, right: 76, bottom: 48, left: 24 };
+const INSET = { top: 56, right: 76, bottom: 48, left: 40 };
 
 export function fitView(
   places: readonly LatLon[],

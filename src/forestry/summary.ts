@@ -104,7 +104,7 @@ export function summariser(
       co2e: carbon && scaleEstimate(carbon, CO2_PER_CARBON),
       quadraticMeanDbhCm: stocked ? diameterOfBasalArea(basalArea.perHa / trees.perHa) : null,
       meanHeightM: stocked && volume ? estimate('heights').perHa / trees.perHa : null,
-      targetMet: stocked && volume?.error ? volume.error.pct <= project.targetErrorPct : null,
+      targetMet: stocked && volume?.error?.df ? volume.error.pct <= project.targetErrorPct : null,
     };
   };
 }

@@ -223,7 +223,10 @@ test('a form asks before losing what was typed, and US units are remembered', as
   await tap(page, 'Close');
   await answer(page, 'Keep editing');
   await expect(field(page, 'Total area (ac)')).toHaveValue('25');
-  await tap(page, 'Close');
+  // Playwright's own goBack would wait for the navigation that the app holds up.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
   await answer(page, 'Discard');
   await expect(heading(page, 'No inventories yet')).toBeVisible();
 });

@@ -135,6 +135,7 @@ test('a census sums its started units, with no error', () => {
   const rest = builder.unit();
   builder.tree(rest, TREE);
   builder.tree(rest, TREE);
+  expect(computeResults(builder.data).overall.targetMet).toBeNull();
   expect(computeResults(builder.data).overall.trees).toMatchObject({
     areaHa: 4,
     total: 2,

@@ -60,8 +60,7 @@ export function surveyBlocks({ t, project, results, sampled, plots, species }: S
 
 /** Whether the error of volume is within the target, in words. Null where there is none to judge. */
 export function verdictOf({ t, format, project, results: { overall } }: Source): string | null {
-  if (!overall?.volume?.error || overall.targetMet === null || project.method === 'census')
-    return null;
+  if (!overall?.volume?.error || overall.targetMet === null) return null;
   const say = overall.targetMet ? t.results.targetMet : t.results.targetMissed;
   return say(
     format.measure('percent', overall.volume.error.pct),

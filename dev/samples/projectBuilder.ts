@@ -9,13 +9,16 @@ import type { Tree } from '@/model/tree';
 
 const RECORDED_AT = '2026-11-16T14:30:00.000Z';
 
+/** Node joins a uuid from twenty pieces and keeps them all. Ids read from storage are one piece. */
+const flatUuid = (): string => Buffer.from(randomUUID()).toString();
+
 /** Puts a project together in memory, for samples, tests, benchmarks and the reference check. */
 export class ProjectBuilder {
   readonly data: ProjectData;
   readonly newId: () => string;
   private readonly lastNumbers = new Map<string, number>();
 
-  constructor(settings: Partial<Project> = {}, newId: () => string = randomUUID) {
+  constructor(settings: Partial<Project> = {}, newId: () => string = flatUuid) {
     this.newId = newId;
     const times = { createdAt: RECORDED_AT, updatedAt: RECORDED_AT };
     this.data = {
@@ -55,7 +58,8 @@ export class ProjectBuilder {
   plot(unit: Unit, values: Partial<Plot> = {}): Plot {
     const { project, plots } = this.data;
     return added(plots, {
-      ...this.owned(),
+      id: this.newId(),
+      projectId: project.id,
       ...PLANNED_PLOT,
       unitId: unit.id,
       code: `P${plots.length + 1}`,

@@ -1,4 +1,4 @@
-import type { Stems } from './stems';
+import type { Run, Stems } from './stems';
 import { BREAST_HEIGHT_M } from './tree';
 
 export const HEIGHTS_PER_CURVE = 10;
@@ -18,8 +18,7 @@ export interface HeightCurve {
 
 /** The curve's metres above breast height. */
 export function curveValue(curve: HeightCurve, dbhCm: number): number {
-  const value = curve.a + curve.b * Math.log(dbhCm);
-  return value > LOWEST_CURVE_VALUE ? value : LOWEST_CURVE_VALUE;
+  return Math.max(LOWEST_CURVE_VALUE, curve.a + curve.b * Math.log(dbhCm));
 }
 
 class LeastSquares {
@@ -59,28 +58,32 @@ class LeastSquares {
   }
 }
 
-/** The sums of each species in each unit, by their indexes. */
-function sumHeights({ withHeight, unit, species, dbhCm, measuredM }: Stems): LeastSquares[][] {
-  const cells: LeastSquares[][] = [];
-  for (let k = 0; k < withHeight.length; k++) {
-    const i = withHeight[k]!;
-    const cell = ((cells[unit[i]!] ??= [])[species[i]!] ??= new LeastSquares());
-    cell.add(Math.log(dbhCm[i]!) - TYPICAL_LOG_DBH, measuredM[i]! - BREAST_HEIGHT_M);
+/** Adds a run's measured heights to its unit's sums, which are by species. */
+function sumHeights(
+  { measured, species, dbhCm, heightM }: Stems,
+  { start, end }: Run,
+  sums: LeastSquares[],
+): void {
+  for (let i = start; i < end; i++) {
+    if (measured[i] === 0) continue;
+    const cell = (sums[species[i]!] ??= new LeastSquares());
+    cell.add(Math.log(dbhCm[i]!) - TYPICAL_LOG_DBH, heightM[i]! - BREAST_HEIGHT_M);
   }
-  return cells;
 }
 
 export class HeightCurves {
   /** The curve of all the project's measured heights. */
   readonly project: HeightCurve | null;
-  private readonly cells: LeastSquares[][];
+  private readonly cells: LeastSquares[][] = [];
   private readonly bySpecies: LeastSquares[] = [];
   private readonly byUnit: LeastSquares[] = [];
   private readonly chosen: (HeightCurve | null)[][] = [];
+  private readonly stems: Stems;
 
   constructor(stems: Stems) {
+    this.stems = stems;
     const all = new LeastSquares();
-    this.cells = sumHeights(stems);
+    stems.runs.forEach((run) => sumHeights(stems, run, (this.cells[run.unit] ??= [])));
     this.cells.forEach((row, unit) =>
       row.forEach((cell, species) => {
         (this.bySpecies[species] ??= new LeastSquares()).merge(cell);
@@ -91,12 +94,22 @@ export class HeightCurves {
     this.project = all.curve('project');
   }
 
-  /** The curve for a species in a unit, both by index. */
-  find(unit: number, species: number): HeightCurve | null {
-    return ((this.chosen[unit] ??= [])[species] ??=
-      this.cells[unit]?.[species]?.curve('speciesInUnit') ??
-      this.bySpecies[species]?.curve('species') ??
-      this.byUnit[unit]?.curve('unit') ??
-      this.project);
+  /** The curve that the tree at an index had its height estimated from, if it had. */
+  usedFor(index: number): HeightCurve | null {
+    const { measured, heightM, unitOfPlace, place, species } = this.stems;
+    if (measured[index] === 1 || heightM[index] === 0) return null;
+    return this.inUnit(unitOfPlace[place[index]!]!)[species[index]!]!;
+  }
+
+  /** The curve of each species in a unit, by their indexes. */
+  inUnit(unit: number): (HeightCurve | null)[] {
+    return (this.chosen[unit] ??= Array.from(
+      { length: this.stems.speciesCount },
+      (_, species) =>
+        this.cells[unit]?.[species]?.curve('speciesInUnit') ??
+        this.bySpecies[species]?.curve('species') ??
+        this.byUnit[unit]?.curve('unit') ??
+        this.project,
+    ));
   }
 }

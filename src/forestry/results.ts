@@ -30,8 +30,8 @@ export function computeResults<Data extends Inventory>(inventory: Data): Results
   const { project } = inventory;
   const stems = tabulateStems(inventory);
   const curves = new HeightCurves(stems);
-  const heightsM = fillHeights(inventory, stems, curves);
-  const tallies = tallyGroups({ inventory, stems, heightsM }, stems.place, stems.placeCount);
+  fillHeights(inventory, stems, curves);
+  const tallies = tallyGroups({ inventory, stems }, stems.place, stems.placeCount);
   const strata = layOutStrata(inventory, tallies);
   const summarise = summariser(project, tallies);
   return {
@@ -40,7 +40,6 @@ export function computeResults<Data extends Inventory>(inventory: Data): Results
     overall: summarise(strata),
     unassignedHa: shareArea(project.areaHa, inventory.units).unassignedHa,
     stems,
-    heightsM,
     curves,
     tallies,
   };

@@ -3,7 +3,7 @@ import type { Tree } from '@/model/tree';
 
 import type { Results } from './results';
 import { sumOf } from './statistics';
-import { LIVE } from './stems';
+import { LIVE, type Run } from './stems';
 import { amountsOf, tallyGroups, type Amounts } from './tally';
 
 /** The live trees of one group, expanded to the area that the results cover. */
@@ -35,30 +35,33 @@ function groupStand(
     for (const one of observations) weights[one.place] = areaHa / observations.length / one.areaHa;
   }
 
-  const { count, status, place } = stems;
+  const { count, status, runs } = stems;
   const groupOf = new Int32Array(count).fill(-1);
-  const groups = new Map<
-    number,
-    { index: number; stems: number; places: Set<number>; lastPlace: number }
-  >();
-  for (let i = 0; i < count; i++) {
-    const here = place[i]!;
-    if (status[i] !== LIVE || weights[here] === 0) continue;
-    const key = keyOf(i);
-    let group = groups.get(key);
-    if (!group)
-      groups.set(key, (group = { index: groups.size, stems: 0, places: new Set(), lastPlace: -1 }));
-    groupOf[i] = group.index;
-    group.stems += 1;
-    if (group.lastPlace !== here) group.places.add((group.lastPlace = here));
-  }
+  const groups = new Map<number, Record<'index' | 'stems' | 'places' | 'lastPlace', number>>();
+  const groupRun = ({ start, end, place }: Run): void => {
+    for (let i = start; i < end; i++) {
+      if (status[i] !== LIVE) continue;
+      const key = keyOf(i);
+      let group = groups.get(key);
+      if (!group)
+        groups.set(key, (group = { index: groups.size, stems: 0, places: 0, lastPlace: -1 }));
+      groupOf[i] = group.index;
+      group.stems += 1;
+      if (group.lastPlace !== place) group.places += 1;
+      group.lastPlace = place;
+    }
+  };
+  runs
+    .filter(({ place }) => weights[place] !== 0)
+    .sort((a, b) => a.place - b.place)
+    .forEach(groupRun);
 
   const tallies = tallyGroups(results, groupOf, groups.size, weights);
   const { carbonFraction } = inventory.project;
   return Array.from(groups, ([key, group]) => ({
     key,
     stems: group.stems,
-    places: group.places.size,
+    places: group.places,
     perHa: amountsOf(tallies[group.index]!, 1 / overall.areaHa, carbonFraction),
     total: amountsOf(tallies[group.index]!, 1, carbonFraction),
   })).sort((a, b) => a.key - b.key);

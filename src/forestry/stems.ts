@@ -4,34 +4,48 @@ import type { Tree } from '@/model/tree';
 /** What the engine reads of a project. */
 export type Inventory = Omit<ProjectData, 'points' | 'photos' | 'reportDetails'>;
 
-export const DRAFT = 0;
+/** A tree's `status`. A draft has zero. */
 export const LIVE = 1;
-const DEAD = 2;
+export const DEAD = 2;
 
 /** The trees as columns, in the order of `Inventory.trees`, for loops that run without a JIT. */
 export interface Stems {
   count: number;
   status: Uint8Array;
-  /** Indexes into the inventory's units and species. */
-  unit: Int32Array;
+  /** Indexes into the inventory's species. */
   species: Int32Array;
+  speciesCount: number;
   /** The index of the tree's plot, or in a census of its unit. */
   place: Int32Array;
   placeCount: number;
+  /** The index of each place's unit. */
+  unitOfPlace: Int32Array;
   dbhCm: Float64Array;
-  /** A live tree's measured height, else zero. */
-  measuredM: Float64Array;
-  /** Indexes of live trees: those with a measured height, and those with only a merchantable one. */
-  withHeight: number[];
+  /** A live tree's measured height, else zero until `fillHeights` has estimated it. */
+  heightM: Float64Array;
+  /** One for a live tree whose height was measured. */
+  measured: Uint8Array;
+  /** The indexes of the live trees that have only a merchantable height. */
   withMerchHeightOnly: number[];
+  runs: Run[];
 }
 
-/** A plain object, whose keys engines intern: long ids are found faster than in a Map. */
-const indexesOf = (records: readonly { id: string }[]): Partial<Record<string, number>> => {
-  const indexes = Object.create(null) as Record<string, number>;
-  records.forEach(({ id }, index) => (indexes[id] = index));
+/**
+ * A stretch of trees that share a place, from `start` up to `end`. Trees come plot by plot, so
+ * whatever depends on the plot or unit is looked up once for its whole run.
+ */
+export interface Run {
+  start: number;
+  end: number;
+  unit: number;
+  place: number;
+}
+
+function indexesOf(records: readonly { id: string }[]): Map<string, number> {
+  const indexes = new Map<string, number>();
+  records.forEach(({ id }, index) => indexes.set(id, index));
   return indexes;
-};
+}
 
 function missing(id: string | null): never {
   throw new Error(`A tree names the missing record ${id}`);
@@ -42,23 +56,24 @@ function tabulateRun(
   stems: Stems,
   trees: readonly Tree[],
   start: number,
-  speciesIndexes: Partial<Record<string, number>>,
+  speciesIndexes: Map<string, number>,
 ): number {
-  const { count, status, species, dbhCm, measuredM } = stems;
+  const { count, status, species, dbhCm, heightM, measured } = stems;
   const { unitId, plotId } = trees[start]!;
+  const placeId = plotId ?? unitId;
   let i = start;
   for (; i < count; i++) {
     const tree = trees[i]!;
-    if (tree.plotId !== plotId || tree.unitId !== unitId) break;
-    species[i] = speciesIndexes[tree.speciesId] ?? missing(tree.speciesId);
+    if ((tree.plotId ?? tree.unitId) !== placeId) break;
+    species[i] = speciesIndexes.get(tree.speciesId) ?? missing(tree.speciesId);
     const { dbhCm: dbh, heightM: height, dead } = tree;
     if (dbh === null) continue;
     dbhCm[i] = dbh;
     status[i] = dead ? DEAD : LIVE;
     if (dead) continue;
     if (height !== null) {
-      measuredM[i] = height;
-      stems.withHeight.push(i);
+      heightM[i] = height;
+      measured[i] = 1;
     } else if (tree.merchHeightM !== null) {
       stems.withMerchHeightOnly.push(i);
     }
@@ -69,28 +84,32 @@ function tabulateRun(
 export function tabulateStems({ project, units, plots, species, trees }: Inventory): Stems {
   const places = project.method === 'census' ? units : plots;
   const unitIndexes = indexesOf(units);
-  const placeIndexes = new Map(places.map(({ id }, index) => [id, index]));
+  const placeIndexes = indexesOf(places);
   const speciesIndexes = indexesOf(species);
   const count = trees.length;
   const stems: Stems = {
     count,
     status: new Uint8Array(count),
-    unit: new Int32Array(count),
     species: new Int32Array(count),
+    speciesCount: species.length,
     place: new Int32Array(count),
     placeCount: places.length,
+    unitOfPlace: new Int32Array(places.length),
     dbhCm: new Float64Array(count),
-    measuredM: new Float64Array(count),
-    withHeight: [],
+    heightM: new Float64Array(count),
+    measured: new Uint8Array(count),
     withMerchHeightOnly: [],
+    runs: [],
   };
 
-  // Trees come plot by plot, so a place is looked up once for its whole run.
   for (let start = 0; start < count;) {
     const { unitId, plotId } = trees[start]!;
     const end = tabulateRun(stems, trees, start, speciesIndexes);
-    stems.unit.fill(unitIndexes[unitId] ?? missing(unitId), start, end);
-    stems.place.fill(placeIndexes.get(plotId ?? unitId) ?? missing(plotId), start, end);
+    const unit = unitIndexes.get(unitId) ?? missing(unitId);
+    const place = placeIndexes.get(plotId ?? unitId) ?? missing(plotId);
+    stems.place.fill(place, start, end);
+    stems.unitOfPlace[place] = unit;
+    stems.runs.push({ start, end, unit, place });
     start = end;
   }
   return stems;

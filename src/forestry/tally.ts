@@ -1,4 +1,4 @@
-import { DRAFT, LIVE, type Inventory, type Stems } from './stems';
+import { DEAD, LIVE, type Inventory, type Run, type Stems } from './stems';
 import {
   basalArea,
   biomassPerVolume,
@@ -36,8 +36,6 @@ const emptyTally = (): Tally => ({
 export interface Stand<Data extends Inventory = Inventory> {
   inventory: Data;
   stems: Stems;
-  /** Measured or estimated, by tree index; zero where there is neither. */
-  heightsM: Float64Array;
 }
 
 /**
@@ -45,43 +43,60 @@ export interface Stand<Data extends Inventory = Inventory> {
  * `weights` how many times over the trees of each place count.
  */
 export function tallyGroups(
-  { inventory, stems, heightsM }: Stand,
+  { inventory, stems }: Stand,
   groups: Int32Array,
   groupCount: number,
   weights?: Float64Array,
 ): Tally[] {
-  const { count, status, place, species, dbhCm, measuredM } = stems;
-  // Each formula is a plain product, so its constant part is worked out once, outside the loop.
-  const areaPerSquaredCm = basalArea(1);
-  const volumePerCylinder = inventory.species.map((one) =>
-    stemVolume(1, 1, formFactorFor(inventory.project, one).value),
-  );
-  const massPerVolume = inventory.species.map(biomassPerVolume);
-  const tallies = Array.from({ length: groupCount }, emptyTally);
+  const { project, species } = inventory;
+  const tallying = {
+    groups,
+    tallies: Array.from({ length: groupCount }, emptyTally),
+    // Each formula is a plain product, so its constant part is worked out once.
+    volumePerCylinder: Float64Array.from(species, (one) =>
+      stemVolume(1, 1, formFactorFor(project, one).value),
+    ),
+    massPerVolume: Float64Array.from(species, biomassPerVolume),
+  };
+  stems.runs.forEach((run) => tallyRun(stems, run, weights ? weights[run.place]! : 1, tallying));
+  return tallying.tallies;
+}
 
-  for (let i = 0; i < count; i++) {
+interface Tallying {
+  groups: Int32Array;
+  tallies: Tally[];
+  volumePerCylinder: Float64Array;
+  massPerVolume: Float64Array;
+}
+
+function tallyRun(
+  { status, species, dbhCm, heightM, measured }: Stems,
+  { start, end }: Run,
+  weight: number,
+  { groups, tallies, volumePerCylinder, massPerVolume }: Tallying,
+): void {
+  const areaPerSquaredCm = weight * basalArea(1);
+  for (let i = start; i < end; i++) {
     const group = groups[i]!;
     if (group < 0) continue;
     const tally = tallies[group]!;
-    const weight = weights ? weights[place[i]!]! : 1;
     if (status[i] !== LIVE) {
-      if (status[i] !== DRAFT) tally.dead += weight;
+      if (status[i] === DEAD) tally.dead += weight;
       continue;
     }
     const dbh = dbhCm[i]!;
-    const height = heightsM[i]!;
+    const height = heightM[i]!;
     const kind = species[i]!;
-    const area = weight * areaPerSquaredCm * dbh * dbh;
+    const area = areaPerSquaredCm * dbh * dbh;
     const volume = area * height * volumePerCylinder[kind]!;
     if (height === 0) tally.missingHeights += 1;
-    else if (measuredM[i] === 0) tally.estimatedHeights += 1;
+    else tally.estimatedHeights += 1 - measured[i]!;
     tally.live += weight;
     tally.basalArea += area;
     tally.heights += weight * height;
     tally.volume += volume;
     tally.biomass += volume * massPerVolume[kind]!;
   }
-  return tallies;
 }
 
 /** Volume and what follows from it are null while any of the trees needs a height. */

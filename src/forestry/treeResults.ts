@@ -29,7 +29,9 @@ export function treeIndexes({ inventory, units, stems }: Results): number[] {
   const selected = new Set(units.map(({ unit }) => unit.id));
   const included = inventory.units.map(({ id }) => selected.has(id));
   const indexes: number[] = [];
-  for (let i = 0; i < stems.count; i++) if (included[stems.unit[i]!]) indexes.push(i);
+  for (const { start, end, unit } of stems.runs) {
+    if (included[unit]) for (let i = start; i < end; i++) indexes.push(i);
+  }
   return indexes;
 }
 
@@ -40,15 +42,14 @@ export function treeResultAt(results: Results, index: number): TreeResult {
   const species = inventory.species[stems.species[index]!]!;
   const live = stems.status[index] === LIVE;
   const dbhCm = stems.dbhCm[index]!;
-  const heightM = tree.heightM ?? (results.heightsM[index] || null);
-  const estimated = tree.heightM === null && heightM !== null;
+  const heightM = tree.heightM ?? (results.stems.heightM[index] || null);
   return {
     tree,
-    unit: inventory.units[stems.unit[index]!]!,
+    unit: inventory.units[stems.unitOfPlace[stems.place[index]!]!]!,
     plot: tree.plotId === null ? null : inventory.plots[stems.place[index]!]!,
     species,
     heightM,
-    curve: estimated ? curves.find(stems.unit[index]!, stems.species[index]!) : null,
+    curve: curves.usedFor(index),
     needsHeight: live && heightM === null,
     formFactor: formFactorFor(project, species).value,
     basalArea: live ? basalArea(dbhCm) : null,
@@ -66,7 +67,8 @@ export function treesNeedingAttention(results: Results): Record<Attention, numbe
     const { dbhCm, draft, dead } = results.inventory.trees[index]!;
     if (dbhCm === null) found.draft.push(index);
     else if (draft !== null) found.halfTyped.push(index);
-    if (dbhCm !== null && !dead && results.heightsM[index] === 0) found.needsHeight.push(index);
+    if (dbhCm !== null && !dead && results.stems.heightM[index] === 0)
+      found.needsHeight.push(index);
   }
   return found;
 }

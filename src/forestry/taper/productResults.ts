@@ -9,7 +9,7 @@ import { profilerFor } from './chooseProfile';
 
 /** Returns what bucks the tree at an index; null for a draft, a dead tree or one with no height. */
 export function treeBucker(results: Results): (index: number) => BuckedStem | null {
-  const { inventory, stems, heightsM } = results;
+  const { inventory, stems } = results;
   const { project, trees } = inventory;
   const buck = buckerFor(inventory.products);
   const profilers = inventory.species.map((species) => profilerFor(project, species));
@@ -18,11 +18,11 @@ export function treeBucker(results: Results): (index: number) => BuckedStem | nu
     pointsByTree.set(point.treeId, [...(pointsByTree.get(point.treeId) ?? []), point]);
   }
   return (index) => {
-    if (stems.status[index] !== LIVE || heightsM[index] === 0) return null;
+    if (stems.status[index] !== LIVE || stems.heightM[index] === 0) return null;
     const tree = trees[index]!;
     const points = pointsByTree.size > 0 ? pointsByTree.get(tree.id) : undefined;
     const profiler = profilers[stems.species[index]!]!;
-    return buck(profiler(stems.dbhCm[index]!, heightsM[index]!, points), tree.merchHeightM);
+    return buck(profiler(stems.dbhCm[index]!, stems.heightM[index]!, points), tree.merchHeightM);
   };
 }
 

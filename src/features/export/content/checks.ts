@@ -27,7 +27,7 @@ const LISTED_NUMBERS = 15;
 
 /** The indexes of the trees that each check finds. */
 function checkTrees({ results, project, trees, unfinished }: Source): Record<Check, number[]> {
-  const { inventory, stems, heightsM } = results;
+  const { inventory, stems } = results;
   const unknown = inventory.species.map(({ kind }) => kind === 'unidentified' || kind === 'field');
   const found: Record<Check, number[]> = {
     ...unfinished,
@@ -44,7 +44,7 @@ function checkTrees({ results, project, trees, unfinished }: Source): Record<Che
     const odd = oddSlenderness(tree, project.heightKind);
     if (odd) found[odd].push(index);
     if (unknown[stems.species[index]!]) found.unidentified.push(index);
-    if (tree.heightM === null && heightsM[index] !== 0) found.estimated.push(index);
+    if (tree.heightM === null && stems.heightM[index] !== 0) found.estimated.push(index);
   }
   return found;
 }

@@ -13,12 +13,10 @@ const CURVE_DIGITS = 4;
 /** The curves that gave a height to any of the trees, for diameters in the reader's unit. */
 function curveTable(source: Source): Table {
   const { t, format, results, trees } = source;
-  const { stems, heightsM, curves } = results;
   const firstTreeOf = new Map<HeightCurve, number>();
   for (const index of trees) {
-    if (stems.measuredM[index] !== 0 || heightsM[index] === 0) continue;
-    const curve = curves.find(stems.unit[index]!, stems.species[index]!)!;
-    if (!firstTreeOf.has(curve)) firstTreeOf.set(curve, index);
+    const curve = results.curves.usedFor(index);
+    if (curve && !firstTreeOf.has(curve)) firstTreeOf.set(curve, index);
   }
   const rows = Array.from(firstTreeOf, ([curve, index]) => ({
     ...treeResultAt(results, index),

@@ -147,10 +147,10 @@ function speciesMatrices(source: Source, classes: readonly ClassRow[]): ReportBl
 
 function measuredHeightChart(source: Source): ReportBlock | false {
   const { t, project, results } = source;
-  const { dbhCm, measuredM } = results.stems;
+  const { dbhCm, heightM, measured } = results.stems;
   const trees = source.trees
-    .filter((index) => measuredM[index] !== 0)
-    .map((index) => ({ dbhCm: dbhCm[index]!, heightM: measuredM[index]! }));
+    .filter((index) => measured[index] === 1)
+    .map((index) => ({ dbhCm: dbhCm[index]!, heightM: heightM[index]! }));
   const curve = results.curves.project;
   const heightTitle = project.heightKind === 'total' ? t.terms.height : t.terms.merchHeight;
   const caption = t.report.captions[curve ? 'heightCurve' : 'heightChart'];

@@ -40,6 +40,7 @@ const config: ExpoConfig = {
           'Stemtally usa la cámara para fotografiar parcelas, árboles y puntos de campo.',
         NSLocationWhenInUseUsageDescription:
           'Stemtally usa su ubicación para situar parcelas, árboles y fotos en el mapa.',
+        NSMotionUsageDescription: 'Stemtally no lee su actividad física.',
       },
     },
     pt: {
@@ -48,6 +49,7 @@ const config: ExpoConfig = {
           'O Stemtally usa a câmera para fotografar parcelas, árvores e pontos de campo.',
         NSLocationWhenInUseUsageDescription:
           'O Stemtally usa sua localização para situar parcelas, árvores e fotos no mapa.',
+        NSMotionUsageDescription: 'O Stemtally não lê sua atividade física.',
       },
     },
   },
@@ -83,7 +85,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Stemtally uses your location to place plots, trees and photos on the map.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the library links the API, and the App Store wants a text for it.
+        motionUsagePermission: 'Stemtally does not read your motion or fitness activity.',
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],

@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 
 import { fieldPointSchema, photoSchema } from '@/model/place';
-import { plotSchema, projectSchema, reportDetailsSchema, unitSchema } from '@/model/project';
+import { plotSchema, projectSchema, unitSchema } from '@/model/project';
 import type { ProjectData } from '@/model/projectData';
 import { speciesSchema } from '@/model/species';
 
 import type { Database, Sql } from './database';
 import { listProjectProducts } from './products';
+import { readReportDetails } from './reportDetails';
 import { columnsOf, insertRows } from './rows';
 import * as tables from './schema';
 import { readProjectTrees } from './treeRows';
@@ -17,17 +18,13 @@ async function readProjectOutline(
   projectId: string,
 ): Promise<Omit<ProjectData, 'trees'> | null> {
   const { projects, units, plots, projectSpecies } = tables;
-  const { taperPoints, pilotValues, fieldPoints, photos, reportDetails } = tables;
+  const { taperPoints, pilotValues, fieldPoints, photos } = tables;
   const [project] = await sql
     .select(columnsOf(projects, projectSchema))
     .from(projects)
     .where(eq(projects.id, projectId));
   if (!project) return null;
 
-  const [details] = await sql
-    .select(columnsOf(reportDetails, reportDetailsSchema))
-    .from(reportDetails)
-    .where(eq(reportDetails.projectId, projectId));
   return {
     project,
     units: await sql
@@ -66,7 +63,7 @@ async function readProjectOutline(
       .from(photos)
       .where(eq(photos.projectId, projectId))
       .orderBy(photos.takenAt),
-    reportDetails: details ?? null,
+    reportDetails: await readReportDetails(sql, projectId),
   };
 }
 

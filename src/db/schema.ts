@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  check,
   foreignKey,
   index,
   integer,
@@ -171,6 +172,8 @@ export const trees = sqliteTable(
       columns: [t.projectId, t.speciesId],
       foreignColumns: [projectSpecies.projectId, projectSpecies.id],
     }),
+    // The screens check these first. A tree that broke them could not be read back from a backup.
+    check('trees_readable', sql`merch_height_m <= height_m and number < 1e9 and stem < 1e3`),
     index('trees_by_place').on(t.unitId, t.plotId, t.number, t.stem),
     index('trees_by_species').on(t.projectId, t.speciesId),
     index('trees_located')

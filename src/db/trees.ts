@@ -14,12 +14,15 @@ import { trees } from './schema';
 type TreeKey = Pick<Tree, 'id' | 'projectId' | 'plotId'>;
 export type TreeChanges = Partial<Omit<Tree, keyof TreeKey | 'unitId' | 'updatedAt'>>;
 
-/** A plot is measured from its first tree on, and planned again when its last one goes. */
+/**
+ * A plot is measured from its first tree on. When its last one goes, it is planned again, or empty
+ * if it was marked so: a tree added by mistake must not take a zero out of the sample.
+ */
 async function settlePlot(sql: Sql, plotId: string | null): Promise<void> {
   if (plotId === null) return;
   await sql.raw(
-    `update plots set is_empty = 0, measured_at = case when tree_count > 0 then ?2 end
-     where id = ?1 and case when tree_count > 0 then is_empty or measured_at is null else not is_empty end`,
+    `update plots set measured_at = iif(tree_count > 0, ?2, null)
+     where id = ?1 and not is_empty and (tree_count > 0) = (measured_at is null)`,
     [plotId, new Date().toISOString()],
   );
 }

@@ -82,7 +82,7 @@ export const plotSchema = v.object({
   slopeDeg: v.nullable(ranged(LIMITS.slopeDeg)),
   ...positionFields,
   isPilot: v.boolean(),
-  /** Marked "No trees here". A plot with neither this mark nor a tree is only planned. */
+  /** Marked "No trees here"; any tree overrides it. A plot with neither is only planned. */
   isEmpty: v.boolean(),
   measuredAt: v.nullable(timeField),
   position: orderField,

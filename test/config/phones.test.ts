@@ -26,11 +26,15 @@ test('Android asks only for what the app uses', () => {
   ]);
 });
 
-test('iOS asks only for the camera and for location while in use', () => {
+test('iOS declares no microphone or background location, and has its texts in every language', () => {
   const asked = Object.keys(ios.infoPlist).filter((key) =>
     /UsageDescription$|^UIBackgroundModes$/.test(key),
   );
-  expect(asked.sort()).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription']);
+  expect(asked.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+  ]);
   for (const language of ['es', 'pt'])
     expect(Object.keys(config.locales[language].ios)).toEqual(asked);
 });

@@ -48,7 +48,9 @@ test('every measurement in range is read back to the last bit', async () => {
     fc.asyncProperty(trees, async (values) => {
       const builder = new ProjectBuilder({ method: 'census' });
       const unit = builder.unit();
-      values.forEach((tree) => builder.tree(unit, tree));
+      values.forEach((tree) =>
+        builder.tree(unit, { ...tree, merchHeightM: Math.min(tree.merchHeightM, tree.heightM) }),
+      );
       const db = await databaseWith([builder.data]);
       expect(await db.read((sql) => readProjectData(sql, unit.projectId))).toEqual(builder.data);
     }),
@@ -88,23 +90,33 @@ test('deleting a plot or a project takes all that it holds', async () => {
   ).toEqual([]);
 });
 
-test('a plot goes from empty to measured to planned with its trees', async () => {
-  const { db, project, unit, tree } = await oneTree();
-  const plotId = await addPlot(db, project, unit.id);
-  const plot = () => db.read((sql) => readPlot(sql, plotId));
-  const draft = { ...tree, id: db.newId(), plotId, dbhCm: null };
-  await markPlotEmpty(db, await plot(), true);
-  await addTree(db, draft);
-  expect(await plot()).toMatchObject({ code: 'P2', isEmpty: true, treeCount: 0 });
-  await updateTree(db, draft, { dbhCm: 20 });
-  expect(await plot()).toMatchObject({
-    isEmpty: false,
-    treeCount: 1,
-    measuredAt: expect.any(String),
-  });
-  await deleteTree(db, draft);
-  expect(await plot()).toMatchObject({ isEmpty: false, treeCount: 0, measuredAt: null });
-});
+test.each([
+  ['planned', false, null],
+  ['empty', true, expect.any(String)],
+])(
+  'a plot that was %s is so again once a mistaken tree is deleted',
+  async (_, isEmpty, measuredAt) => {
+    const { db, project, unit, tree } = await oneTree();
+    const plotId = await addPlot(db, project, unit.id);
+    const plot = () => db.read((sql) => readPlot(sql, plotId));
+    const draft = { ...tree, id: db.newId(), plotId, dbhCm: null };
+    await markPlotEmpty(db, await plot(), isEmpty);
+    await addTree(db, draft);
+    expect(await plot()).toMatchObject({ code: 'P2', treeCount: 0, measuredAt });
+    await updateTree(db, draft, { dbhCm: 20 });
+    expect(await plot()).toMatchObject({ treeCount: 1, measuredAt: expect.any(String) });
+    await deleteTree(db, draft);
+    expect(await plot()).toMatchObject({ isEmpty, treeCount: 0, measuredAt });
+  },
+);
+
+test.each([{ merchHeightM: 21 }, { number: 1e9 }, { stem: 1000 }])(
+  '%j, which no project file may hold, is never stored',
+  async (changes) => {
+    const { db, tree } = await oneTree();
+    await expect(updateTree(db, tree, changes)).rejects.toThrow();
+  },
+);
 
 const addUnit =
   (values) =>

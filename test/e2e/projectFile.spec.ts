@@ -104,6 +104,7 @@ test('a project goes from a phone to a desktop with other products and species, 
   await expect(phone.getByRole('group', { name: 'In the file' })).toContainText('Edited later');
   await expectAccessible(phone);
   await tap(phone, 'Replace');
+  await answer(phone, 'Replace');
   expect(await figuresOn(phone)).toEqual(atTheDesk);
 });
 

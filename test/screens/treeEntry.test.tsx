@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { readTree } from '@/db/treeQueries';
+import { listTrees, readTree } from '@/db/treeQueries';
 
 import { ProjectBuilder } from '../../dev/samples/projectBuilder';
 import { fill, press, renderApp } from '../support/renderApp';
@@ -75,4 +75,18 @@ test('text half-typed in inches is not taken for centimetres', async () => {
   await press('Next tree');
   expect(await screen.findByText(/^That is not a number/)).toBeOnTheScreen();
   expect((await stored()).dbhCm).toBe(30);
+});
+
+test('digits typed straight after Add stem go to the new stem', async () => {
+  const { db, stored } = await openSecondTree();
+  for (const name of ['3', '1', 'Add stem', '2', '5'])
+    fireEvent.press(screen.getByRole('button', { name }));
+  await screen.findByText('Tree 2, stem 2');
+  await press('Next tree');
+  await screen.findByText('Tree 3');
+  const first = await stored();
+  expect(await db.read((sql) => listTrees(sql, first, 9, 2))).toMatchObject([
+    { stem: 2, dbhCm: 25, draft: null },
+    { stem: 1, dbhCm: 31, draft: null },
+  ]);
 });

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, type TextInput } from 'react-native';
 
 import { useLocale } from '@/core/i18n/useLocale';
 import type { Species } from '@/model/species';
@@ -15,6 +16,10 @@ import { Text } from '../Text';
 import { FoundSpecies } from './FoundSpecies';
 import { SpeciesQuery } from './SpeciesQuery';
 import { SpeciesRow } from './SpeciesRow';
+
+/** Android shows no keyboard for a field that is focused before its dialog's window is. */
+const FOCUSES_LATE = Platform.OS === 'android';
+const FOCUS_DELAY_MS = 250;
 
 export interface SpeciesChooserProps {
   /** The project whose species come first. */
@@ -32,6 +37,13 @@ export function SpeciesChooser({ projectId, onPick }: SpeciesChooserProps): Reac
   const { found, taken, catalog } = searching;
   const name = nameKey(text) === '' ? '' : text.trim().replace(/\s+/g, ' ');
 
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!FOCUSES_LATE) return;
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const pick = (species: Species): void => {
     if (species.kind === 'builtIn' || species.kind === 'own') noteRecent(species.id);
     onPick(species);
@@ -43,7 +55,8 @@ export function SpeciesChooser({ projectId, onPick }: SpeciesChooserProps): Reac
   return (
     <>
       <SpeciesQuery
-        autoFocus
+        ref={input}
+        autoFocus={!FOCUSES_LATE}
         enterKeyHint="done"
         value={text}
         onChange={setText}

@@ -37,9 +37,6 @@ export function digitsFor(quantity: Quantity, stored: number, format: Format): n
   return Math.max(0, Math.min(format.unit(quantity).digits, 5 - wholeDigits));
 }
 
-export const writeFigure = (quantity: Quantity, stored: number | null, format: Format): string =>
-  stored === null ? NO_FIGURE : format.value(quantity, stored, digitsFor(quantity, stored, format));
-
 export interface WrittenEstimate {
   value: string;
   /** With its unit. */

@@ -200,7 +200,8 @@ CREATE TABLE `trees` (
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`unit_id`,`plot_id`) REFERENCES `plots`(`unit_id`,`id`) ON UPDATE cascade ON DELETE cascade,
-	FOREIGN KEY (`project_id`,`species_id`) REFERENCES `project_species`(`project_id`,`id`) ON UPDATE no action ON DELETE no action
+	FOREIGN KEY (`project_id`,`species_id`) REFERENCES `project_species`(`project_id`,`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "trees_readable" CHECK(merch_height_m <= height_m and number < 1e9 and stem < 1e3)
 );
 --> statement-breakpoint
 CREATE INDEX `trees_by_place` ON `trees` (`unit_id`,`plot_id`,`number`,`stem`);--> statement-breakpoint

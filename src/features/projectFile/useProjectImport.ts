@@ -62,8 +62,9 @@ export function useProjectImport(): { task: Task; clash: Clash | null; choose: (
       const trees = await db.read((sql) => countTreesAhead(sql, file.bundle));
       const message = trees > 0 ? words.losesTrees(trees) : words.losesEdits;
       const question = { title: words.loseWorkTitle, message, label: words.replace };
-      const losesWork = trees > 0 || editedAfter(onDevice, inFile);
-      if (!losesWork || (await confirm(question))) settle({ mode: 'replace' });
+      // A file that was edited later may still lack plots, taper or photos that were added here.
+      const identical = trees === 0 && onDevice.updatedAt === inFile.updatedAt;
+      if (identical || (await confirm(question))) settle({ mode: 'replace' });
     }
     return {
       onDevice,

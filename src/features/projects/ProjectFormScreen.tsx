@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { CheckField } from '@/components/fields/CheckField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
@@ -77,8 +77,12 @@ function ProjectForm({
     }),
     confidence: choiceEntry(initial.confidence),
   });
+  // A form factor that someone chose is never swapped for the one on offer.
+  const [ownFactor, setOwnFactor] = useState(
+    initial.formFactor !== OFFERED_FORM_FACTOR[initial.heightKind],
+  );
   const { field } = form;
-  const { method, plotShape, plotSizeM2, heightKind = 'total', formFactor } = form.values;
+  const { method, plotShape, plotSizeM2, heightKind = 'total' } = form.values;
 
   const changeMethod = (next: ProjectSettings['method']): void => {
     field('method').onChange(next);
@@ -90,7 +94,7 @@ function ProjectForm({
   };
   const changeHeightKind = (next: ProjectSettings['heightKind']): void => {
     field('heightKind').onChange(next);
-    if (formFactor === OFFERED_FORM_FACTOR[heightKind]) {
+    if (!ownFactor) {
       field('formFactor').onChange(format.editable('ratio', OFFERED_FORM_FACTOR[next]));
     }
   };
@@ -165,6 +169,9 @@ function ProjectForm({
         hint={words.stemMeasureHint}
         {...field('stemMeasure')}
       />
+      {project && project.treeCount > 0 && form.values.stemMeasure !== project.stemMeasure && (
+        <Notice kind="warning" text={words.sizesKept} />
+      )}
       <ChoiceField
         label={terms.heightKind}
         options={optionsFrom(terms.heightKinds)}
@@ -176,7 +183,15 @@ function ProjectForm({
         <Notice kind="warning" text={words.heightsReread} />
       )}
       <Inline top gap="md">
-        <NumberField grow label={terms.formFactor} {...field('formFactor')} />
+        <NumberField
+          grow
+          label={terms.formFactor}
+          {...field('formFactor')}
+          onChange={(text) => {
+            setOwnFactor(true);
+            field('formFactor').onChange(text);
+          }}
+        />
         <NumberField grow label={terms.carbonFraction} {...field('carbonFraction')} />
       </Inline>
       {heightKind === 'total' && (

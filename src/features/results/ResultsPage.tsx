@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { PickerField } from '@/components/fields/PickerField';
 import { Halves } from '@/components/Flow';
-import { Loaded } from '@/components/Loaded';
+import { Loaded, Spinner } from '@/components/Loaded';
 import { Body } from '@/components/Screen';
 import type { Basis } from '@/core/i18n/figures';
 import { useLocale } from '@/core/i18n/useLocale';
@@ -24,6 +24,8 @@ interface ResultsPageProps {
 
 export function ResultsPage({ projectId, extras }: ResultsPageProps): ReactElement {
   const query = useResults(projectId);
+  // Figures from before the last edit must not pass for the current ones.
+  if (query.isFetching) return <Spinner />;
   return (
     <Loaded query={query}>{(results) => <ResultsBody whole={results} extras={extras} />}</Loaded>
   );

@@ -11,6 +11,7 @@ import { useLocale } from '@/core/i18n/useLocale';
 import { explainFailure } from '@/core/Refusal';
 import { deleteTaperPoint, saveTaperPoint } from '@/db/taperPoints';
 import { LIMITS } from '@/model/limits';
+import type { Project } from '@/model/project';
 import type { TaperPoint, Tree } from '@/model/tree';
 import { numberEntry } from '@/workflows/forms/entries';
 import { useDatabase } from '@/workflows/useDatabase';
@@ -21,13 +22,14 @@ type Texts = Partial<Record<'height' | 'diameter', string>>;
 
 interface PointRowProps {
   tree: Tree;
+  measure: Project['stemMeasure'];
   /** Left out on the row that adds a point. */
   point?: TaperPoint;
   labels: [height: string, diameter: string];
 }
 
 /** A height and a diameter, saved as soon as both are there and one is left. */
-export function PointRow({ tree, point, labels }: PointRowProps): ReactElement {
+export function PointRow({ tree, measure, point, labels }: PointRowProps): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const db = useDatabase();
@@ -44,7 +46,7 @@ export function PointRow({ tree, point, labels }: PointRowProps): ReactElement {
   const entries = {
     height: numberEntry(point?.heightM ?? null, { quantity: 'length', range: LIMITS.taperHeightM }),
     diameter: numberEntry(point?.diameterCm ?? null, {
-      quantity: 'diameter',
+      quantity: measure,
       range: LIMITS.taperDiameterCm,
     }),
   };

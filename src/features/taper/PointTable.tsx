@@ -6,17 +6,23 @@ import { Inline } from '@/components/Flow';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/core/i18n/useLocale';
 import { space, TOUCH_TARGET } from '@/core/theme/tokens';
-import type { TaperPoint, Tree } from '@/model/tree';
 
 import { PointRow } from './PointRow';
+import type { Stem } from './readStem';
 
 /** A row for each point, and an empty one for the next. */
-export function PointTable({ tree, points }: { tree: Tree; points: TaperPoint[] }): ReactElement {
+export function PointTable({ tree, project, points }: Stem): ReactElement {
   const { t } = useLocale();
+  const row = { tree, measure: project.stemMeasure };
+  const headings = [t.terms.height, t.terms.stemMeasures[row.measure]] as const;
+  const labels = (name: (heading: string) => string): [string, string] => [
+    name(headings[0]),
+    name(headings[1]),
+  ];
   return (
     <Section title={t.taper.points} note={t.taper.pointsNote}>
       <Inline aria-hidden style={styles.headings}>
-        {[t.terms.height, t.taper.diameter].map((heading) => (
+        {headings.map((heading) => (
           <Text key={heading} variant="secondary" strong style={styles.heading}>
             {heading}
           </Text>
@@ -25,12 +31,12 @@ export function PointTable({ tree, points }: { tree: Tree; points: TaperPoint[] 
       {points.map((point, index) => (
         <PointRow
           key={point.id}
-          tree={tree}
+          {...row}
           point={point}
-          labels={[t.taper.pointHeight(index + 1), t.taper.pointDiameter(index + 1)]}
+          labels={labels((heading) => t.taper.ofPoint(heading, index + 1))}
         />
       ))}
-      <PointRow tree={tree} labels={[t.taper.newHeight, t.taper.newDiameter]} />
+      <PointRow {...row} labels={labels(t.taper.ofNewPoint)} />
     </Section>
   );
 }

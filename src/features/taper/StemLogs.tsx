@@ -29,7 +29,7 @@ export function StemLogs({ tree, project, species, points, products }: Stem): Re
   );
   const heightM =
     tree.heightM ??
-    results?.heightsM[results.inventory.trees.findIndex(({ id }) => id === tree.id)];
+    results?.stems.heightM[results.inventory.trees.findIndex(({ id }) => id === tree.id)];
   if (isLoading) return <Spinner />;
   if (dbhCm === null || !heightM) return <Notice text={t.taper.needsSize} />;
 

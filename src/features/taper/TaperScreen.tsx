@@ -18,7 +18,7 @@ export function TaperScreen({ treeId }: { treeId: string }): ReactElement {
   return (
     <LoadedScreen query={query}>
       {(stem) => {
-        const { tree, project, points } = stem;
+        const { tree, project } = stem;
         const { written } = treeFields(project, locale);
         const subtitle = dotted(
           treeName(tree, locale.t),
@@ -28,10 +28,7 @@ export function TaperScreen({ treeId }: { treeId: string }): ReactElement {
         return (
           <Screen title={locale.t.taper.title} subtitle={subtitle} back={`/tree/${treeId}`}>
             <Body wide>
-              <Halves
-                first={<PointTable tree={tree} points={points} />}
-                second={<StemLogs {...stem} />}
-              />
+              <Halves first={<PointTable {...stem} />} second={<StemLogs {...stem} />} />
             </Body>
           </Screen>
         );

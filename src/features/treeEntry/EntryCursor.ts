@@ -1,6 +1,7 @@
 import type { TextInput } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { hideSystemKeyboard } from '@/components/fields/focus';
 import type { Haptics } from '@/services/haptics/types';
 import type { TreeField } from '@/workflows/trees/treeFields';
 
@@ -24,6 +25,7 @@ export class EntryCursor {
 
   moveTo(field: TreeField): void {
     this.store.setState({ field });
+    if (!this.inputs.get(field)?.isFocused()) hideSystemKeyboard();
     this.inputs.get(field)?.focus();
   }
 

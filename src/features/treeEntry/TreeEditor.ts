@@ -4,7 +4,6 @@ import type { Locale } from '@/core/i18n/locale';
 import { explainFailure } from '@/core/Refusal';
 import type { Database } from '@/db/database';
 import type { PlaceDetails } from '@/db/places';
-import { listTrees } from '@/db/treeQueries';
 import type { TreeChanges } from '@/db/trees';
 import { blankTree } from '@/model/blank';
 import type { Species } from '@/model/species';
@@ -121,11 +120,14 @@ export class TreeEditor {
     if (number === undefined) return settle(error);
     return this.db
       .read((sql) => checkTreeNumber(sql, writer.tree, number, this.locale))
-      .then((taken) => {
+      .then(async (taken) => {
         const latest = this.fields.accept(writer.tree, field, null).value;
         if (writer !== this.writer || latest?.number !== number)
           return writer.tree.number === number;
-        return settle(taken ?? undefined, latest);
+        if (!settle(taken ?? undefined, latest)) return false;
+        await this.save();
+        await this.refresh();
+        return true;
       });
   }
 
@@ -146,22 +148,25 @@ export class TreeEditor {
     }
 
     const { tree, species } = writer;
-    const [lastStem] =
-      to === 'stem' ? await this.db.read((sql) => listTrees(sql, tree, 1, tree.number)) : [];
-    if (writer !== this.writer) return true;
     const before = this.store.getState();
     const highestNumber = Math.max(before.highestNumber, tree.number);
     const next = blankTree(tree, {
       id: this.db.newId(),
       number: to === 'tree' ? highestNumber + 1 : tree.number,
-      stem: to === 'tree' ? 1 : Math.max(tree.stem, lastStem?.stem ?? 1) + 1,
+      stem: to === 'tree' ? 1 : Math.max(tree.stem, before.highestStem) + 1,
       speciesId: species.id,
       updatedAt: tree.updatedAt,
     });
 
     // The fields clear at once, so that quick digits cannot land on the tree being left.
     this.show({ tree: next, species }, false);
-    this.store.setState({ leaving: tree, after: null, highestNumber, highestTaperM: null });
+    this.store.setState({
+      leaving: tree,
+      after: null,
+      highestNumber,
+      highestStem: next.stem,
+      highestTaperM: null,
+    });
     const failure = await this.failureOf(writer.flush());
     if (failure === null) {
       this.store.setState({ leaving: null, before: { tree, species } });

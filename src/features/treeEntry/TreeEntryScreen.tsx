@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -9,7 +9,7 @@ import { LoadedScreen } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Body } from '@/components/Screen';
 import { useLocale } from '@/core/i18n/useLocale';
-import { space } from '@/core/theme/tokens';
+import { space, TOUCH_TARGET } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/usePalette';
 import { useWide } from '@/core/theme/useWide';
 import { useServices } from '@/services/useServices';
@@ -55,6 +55,15 @@ function TreeEntry({ opening, extras }: { opening: Opening; extras: TreeExtras }
   const [cursor] = useState(() => new EntryCursor(editor, haptics));
   const [writing, setWriting] = useState(false);
   const failure = useStore(editor.store, (state) => state.failure);
+
+  useEffect(() => {
+    // Android's Back hides the keyboard and leaves the focus in the notes.
+    const hidden = Keyboard.addListener('keyboardDidHide', () => setWriting(false));
+    const shown = Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) =>
+      setWriting(endCoordinates.height > TOUCH_TARGET * 2),
+    );
+    return () => [hidden, shown].forEach((listener) => listener.remove());
+  }, []);
 
   const scroller = useRef<ScrollView>(null);
   useEffect(

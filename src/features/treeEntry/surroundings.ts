@@ -29,6 +29,8 @@ export interface Surroundings {
   after: NamedTree | null;
   /** The highest number among the place's other trees. */
   highestNumber: number;
+  /** The highest stem stored under this tree's number. */
+  highestStem: number;
   highestTaperM: number | null;
 }
 
@@ -44,6 +46,7 @@ export async function readSurroundings(sql: Sql, tree: Tree): Promise<Surroundin
     before: await neighbour('before'),
     after: await neighbour('after'),
     highestNumber: highest?.number ?? 0,
+    highestStem: (await listTrees(sql, tree, 1, tree.number))[0]?.stem ?? 1,
     highestTaperM: await readHighestTaperPoint(sql, tree.id),
   };
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { apiErrorSchema } from '@/model/api';
 
+import { readBody } from '../readBody';
 import { BackupError } from './BackupError';
 
 export interface Call {
@@ -36,7 +37,7 @@ export async function send(url: string, { signal, body, ...call }: Call = {}): P
     });
     clearTimeout(deadline);
     deadline = allow(Number(response.headers.get('Content-Length')));
-    return { status: response.status, bytes: new Uint8Array(await response.arrayBuffer()) };
+    return { status: response.status, bytes: await readBody(response) };
   } catch {
     throw new BackupError('unreachable');
   } finally {

@@ -1,6 +1,7 @@
 import { tileUrl, type Tile } from '@/core/geo/tiles';
 import { Refusal } from '@/core/Refusal';
 
+import { readBody } from '../readBody';
 import type { Folder, TileCache } from './types';
 
 const TIMEOUT_MS = 20_000;
@@ -29,7 +30,7 @@ async function download(url: string): Promise<Uint8Array | null> {
     if (NO_SUCH_TILE.includes(status)) return null;
     if (!ok) throw new Refusal('tilesRefused', ({ t }) => t.map.trouble.refused(status));
     if (Number(headers.get('content-length')) > LARGEST_TILE_BYTES) notATile();
-    const bytes = new Uint8Array(await response.arrayBuffer().catch(unreachable));
+    const bytes = await readBody(response).catch(unreachable);
     const start = String.fromCharCode(...bytes.subarray(0, 4));
     const isPicture = PICTURE_STARTS.some((known) => start.startsWith(known));
     return isPicture && bytes.length <= LARGEST_TILE_BYTES ? bytes : notATile();

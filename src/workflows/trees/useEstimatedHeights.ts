@@ -14,7 +14,7 @@ export function useEstimatedHeights({
   const { data } = useResults(project.id, project.treeCount <= MOST_TREES);
   const estimates = new Map<string, number>();
   data?.inventory.trees.forEach((tree, index) => {
-    const heightM = data.heightsM[index];
+    const heightM = data.stems.heightM[index];
     if (tree.unitId === unitId && tree.plotId === plotId && tree.heightM === null && heightM)
       estimates.set(tree.id, heightM);
   });

@@ -12,6 +12,7 @@ import { sameName } from '@/model/naming';
 import { UNIT_TYPE } from '@/model/project';
 import { useStored } from '@/workflows/useDatabase';
 
+import { describeAreaClashes } from '../plan/areaClashes';
 import { unitsByPlot } from '../plan/placeTrees';
 import type { ImportPlan, ImportRequest } from '../plan/planImport';
 
@@ -22,7 +23,8 @@ interface DestinationFieldsProps {
 
 /** Where the trees go, and what does not fit there. */
 export function DestinationFields({ plan, onChange }: DestinationFieldsProps): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const words = t.importing;
   const projects = useStored(['importDestinations'], listProjects, { once: true }).data ?? [];
   const { request, data, method } = plan;
@@ -41,6 +43,7 @@ export function DestinationFields({ plan, onChange }: DestinationFieldsProps): R
     plan.twin !== null && words.twinProject(plan.twin),
     (method === 'plots') !== list.hasPlots && words.methodClash[method],
     method === 'plots' && list.plotSizeProblem,
+    describeAreaClashes(plan, locale),
     list.hasHeights && heightKind !== list.heightKind && words.heightsClash[heightKind],
     plan.repeats > 0 && words.alreadyThere(plan.repeats),
   ];

@@ -97,8 +97,11 @@ export function readTreeList(layout: TreeLayout, locale: Locale): TreeList {
   const listed = places.map(({ unit, plot, entries }, index): ListedPlace => {
     refuseRepeats(entries, allowTwins, locale);
     const trees = joinStems(entries, locale);
+    // Several numbered rows with nothing on them are a form not filled in, not a plot with no trees.
+    const unfilled = entries.filter(({ isVacant, label }) => isVacant && label !== '').length > 1;
     const isEmpty =
       plot !== '' &&
+      !unfilled &&
       trees.length === 0 &&
       entries.every(({ isVacant, details, count }) => isVacant || details.dead || count === 0);
     if (isEmpty) entries.forEach((entry) => entry.isVacant && (entry.refusals = []));

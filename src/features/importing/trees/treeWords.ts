@@ -129,7 +129,8 @@ export const TREE_LIST: ListKind = {
 
 /** What cells say, as `nameKey` gives them. */
 export const CELL_WORDS = {
-  dead: /^((standing|arvore|arbol) )?((dead|snag|sec[ao])( (standing|tree|em pe|en pie))?$|(mort[ao]s?|muert[ao]s?|morreu)\b)/,
+  // A dead top or branch is no dead tree.
+  dead: /^((standing|arvore|arbol) )?((dead|snag|sec[ao])( (standing|tree|em pe|en pie))?$|(mort[ao]s?|muert[ao]s?|morreu)\b(?!.*\b(pont|punta|copa|topo|apice|rama|galho|parcial|parte|metade|mitad)))/,
   live: /^(a|l|v|li|live( .+)?|alive|living|viv[ao]|normal|ok|healthy|san[ao]|sadi[ao]|good|fair|poor|buen[ao]|boa|bom|regular|mal[ao]|ruim|draft|borrador|rascunho)$/,
   yes: /^(1|x|y|s|t|yes|si|sim|true|verdadero|verdadeiro)$/,
   no: /^(0|n|f|no|nao|false|falso)$/,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
 
@@ -75,27 +75,30 @@ export function PlatformMap(props: CanvasProps): ReactElement {
       onLongPress={({ nativeEvent }) => onLongPress(placeOf(nativeEvent.coordinate))}
       style={StyleSheet.absoluteFill}
     >
-      {pins.map((pin) => (
-        <Marker
-          key={pin.key}
-          anchor={MIDDLE}
-          coordinate={coordinateOf(pin)}
-          accessibilityLabel={pinName(pin, locale)}
-          onPress={() => onPin(pin)}
-        >
-          <PinMark lead={pin.lead} places={pin.places} photos={pin.photos} />
-        </Marker>
-      ))}
-      {here && (
-        <Marker
-          anchor={MIDDLE}
-          zIndex={-1}
-          coordinate={coordinateOf(here)}
-          accessibilityLabel={locale.t.map.here}
-        >
-          <HereMark />
-        </Marker>
-      )}
+      {/* Android's map loses track of a marker inserted among others, so all are replaced together. */}
+      <Fragment key={[Boolean(here), ...pins.map(({ key }) => key)].join()}>
+        {pins.map((pin) => (
+          <Marker
+            key={pin.key}
+            anchor={MIDDLE}
+            coordinate={coordinateOf(pin)}
+            accessibilityLabel={pinName(pin, locale)}
+            onPress={() => onPin(pin)}
+          >
+            <PinMark lead={pin.lead} places={pin.places} photos={pin.photos} />
+          </Marker>
+        ))}
+        {here && (
+          <Marker
+            anchor={MIDDLE}
+            zIndex={-1}
+            coordinate={coordinateOf(here)}
+            accessibilityLabel={locale.t.map.here}
+          >
+            <HereMark />
+          </Marker>
+        )}
+      </Fragment>
     </MapView>
   );
 }

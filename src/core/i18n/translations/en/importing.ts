@@ -160,6 +160,10 @@ export const importing = {
   alreadyThere: (count: number) => `${n(count, 'stem is', 'stems are')} in this project already.`,
   addAnyway: 'Add them all the same',
   addAnywayHint: 'Only if they are other trees. They get new numbers.',
+  areaClashes: (count: number) =>
+    `${n(count, 'area in the file differs', 'areas in the file differ')} from the project’s. Results use the project’s until you edit the unit or plot.`,
+  areaClash: (name: string, listed: string, kept: string) =>
+    `${name}: ${listed} in the file, ${kept} in the project`,
   twinProject: (name: string) =>
     `The project “${name}” already holds these trees. Importing makes a second project.`,
   heightsClash: {

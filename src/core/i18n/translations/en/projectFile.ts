@@ -24,8 +24,9 @@ export const projectFile = {
   editedLater: 'Edited later',
   replace: 'Replace',
   keepBoth: 'Keep both',
-  loseWorkTitle: 'Replace work that the file lacks?',
-  losesEdits: 'The version on this device was edited later. Those edits will be lost for good.',
+  loseWorkTitle: 'Replace this device’s version?',
+  losesEdits:
+    'Whatever was changed or photographed here, and is not in the file, will be lost for good.',
   losesTrees: (count: number) =>
     `The file lacks, or has older values for, ${n(count, 'tree', 'trees')} on this device. That work will be lost for good.`,
   copyOf: (name: string) => `${name} (copy)`,

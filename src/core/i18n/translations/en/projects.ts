@@ -31,6 +31,8 @@ export const projects = {
     merchantable:
       'To the top of the usable bole. The project’s form factor applies to every species.',
   },
+  sizesKept:
+    'Trees already recorded keep their size. If girths were typed as diameters, or the reverse, correct those trees.',
   heightsReread:
     'The heights already recorded will be read as this kind, which changes the volumes.',
   fixedFormFactor: 'Use this form factor for every species',

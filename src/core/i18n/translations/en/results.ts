@@ -57,6 +57,8 @@ export const results = {
   covers: (covered: string, whole: string) =>
     `These results cover ${covered} of the project’s ${whole}.`,
   leftOut: (names: string) => `Left out, with nothing measured yet: ${names}.`,
+  plannedLeftOut: (count: number) =>
+    `${n(count, 'planned plot is', 'planned plots are')} left out. An empty plot counts only once it is marked “No trees here”.`,
   attentionTitle: 'Trees to finish',
   attention: {
     draft: (count: number) => `${n(count, 'draft has', 'drafts have')} no diameter yet.`,

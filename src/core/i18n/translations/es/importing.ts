@@ -161,6 +161,9 @@ export const importing: Dictionary['importing'] = {
   alreadyThere: (count) => `${n(count, 'fuste ya está', 'fustes ya están')} en este proyecto.`,
   addAnyway: 'Añadirlos de todos modos',
   addAnywayHint: 'Solo si son otros árboles. Reciben números nuevos.',
+  areaClashes: (count) =>
+    `${n(count, 'superficie del archivo difiere', 'superficies del archivo difieren')} del proyecto. Los resultados usan la del proyecto hasta que edite la unidad o parcela.`,
+  areaClash: (name, listed, kept) => `${name}: ${listed} en el archivo, ${kept} en el proyecto`,
   twinProject: (name) =>
     `El proyecto «${name}» ya tiene estos árboles. Al importar se crea un segundo proyecto.`,
   heightsClash: {

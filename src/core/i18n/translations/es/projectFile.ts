@@ -25,9 +25,9 @@ export const projectFile: Dictionary['projectFile'] = {
   editedLater: 'Edición más reciente',
   replace: 'Reemplazar',
   keepBoth: 'Conservar ambos',
-  loseWorkTitle: '¿Reemplazar trabajo que falta en el archivo?',
+  loseWorkTitle: '¿Reemplazar la versión de este dispositivo?',
   losesEdits:
-    'La versión de este dispositivo se editó después. Esos cambios se perderán para siempre.',
+    'Lo que se haya cambiado o fotografiado aquí y no esté en el archivo se perderá para siempre.',
   losesTrees: (count) =>
     `El archivo no trae, o trae con valores más antiguos, ${n(count, 'árbol', 'árboles')} de este dispositivo. Ese trabajo se perderá para siempre.`,
   copyOf: (name) => `${name} (copia)`,

@@ -32,6 +32,8 @@ export const projects: Dictionary['projects'] = {
     merchantable:
       'Hasta el final del fuste aprovechable. El factor de forma del proyecto rige para todas las especies.',
   },
+  sizesKept:
+    'Los árboles ya registrados conservan su tamaño. Si escribió circunferencias como diámetros, o al revés, corrija esos árboles.',
   heightsReread:
     'Las alturas ya registradas se leerán como de este tipo, lo que cambia los volúmenes.',
   fixedFormFactor: 'Usar este factor de forma en todas las especies',

@@ -55,6 +55,8 @@ export const results: Dictionary['results'] = {
   needsAnotherPlot: (names) => `Para calcular el error falta otra parcela en: ${names}.`,
   covers: (covered, whole) => `Estos resultados cubren ${covered} de un total de ${whole}.`,
   leftOut: (names) => `Fuera de los resultados, aún sin mediciones: ${names}.`,
+  plannedLeftOut: (count) =>
+    `${n(count, 'parcela planificada queda', 'parcelas planificadas quedan')} fuera. Una parcela vacía solo cuenta si se marca «Aquí no hay árboles».`,
   attentionTitle: 'Árboles por completar',
   attention: {
     draft: (count) => `${n(count, 'borrador aún no tiene', 'borradores aún no tienen')} diámetro.`,

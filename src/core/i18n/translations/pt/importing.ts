@@ -160,6 +160,9 @@ export const importing: Dictionary['importing'] = {
   alreadyThere: (count) => `${n(count, 'fuste já está', 'fustes já estão')} neste projeto.`,
   addAnyway: 'Adicionar mesmo assim',
   addAnywayHint: 'Só se forem outras árvores. Elas recebem novos números.',
+  areaClashes: (count) =>
+    `${n(count, 'área do arquivo difere', 'áreas do arquivo diferem')} do projeto. Os resultados usam a do projeto até você editar a unidade ou parcela.`,
+  areaClash: (name, listed, kept) => `${name}: ${listed} no arquivo, ${kept} no projeto`,
   twinProject: (name) =>
     `O projeto “${name}” já tem estas árvores. Importar cria um segundo projeto.`,
   heightsClash: {

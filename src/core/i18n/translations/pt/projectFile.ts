@@ -25,9 +25,9 @@ export const projectFile: Dictionary['projectFile'] = {
   editedLater: 'Edição mais recente',
   replace: 'Substituir',
   keepBoth: 'Manter os dois',
-  loseWorkTitle: 'Substituir trabalho que falta no arquivo?',
+  loseWorkTitle: 'Substituir a versão deste aparelho?',
   losesEdits:
-    'A versão deste aparelho foi editada depois. Essas alterações serão perdidas para sempre.',
+    'O que foi alterado ou fotografado aqui e não está no arquivo será perdido para sempre.',
   losesTrees: (count) =>
     `O arquivo não traz, ou traz com valores mais antigos, ${n(count, 'árvore', 'árvores')} deste aparelho. Esse trabalho será perdido para sempre.`,
   copyOf: (name) => `${name} (cópia)`,

@@ -32,6 +32,8 @@ export const projects: Dictionary['projects'] = {
     merchantable:
       'Até o fim do fuste aproveitável. O fator de forma do projeto vale para todas as espécies.',
   },
+  sizesKept:
+    'As árvores já registradas mantêm seu tamanho. Se circunferências foram digitadas como diâmetros, ou o contrário, corrija essas árvores.',
   heightsReread: 'As alturas já registradas serão lidas como deste tipo, o que muda os volumes.',
   fixedFormFactor: 'Usar este fator de forma em todas as espécies',
   fixedFormFactorHint: 'Para licenças que fixam um único fator. Senão, vale primeiro o da espécie.',

@@ -54,6 +54,8 @@ export const results: Dictionary['results'] = {
   needsAnotherPlot: (names) => `Para calcular o erro falta outra parcela em: ${names}.`,
   covers: (covered, whole) => `Estes resultados cobrem ${covered} de um total de ${whole}.`,
   leftOut: (names) => `Fora dos resultados, ainda sem medições: ${names}.`,
+  plannedLeftOut: (count) =>
+    `${n(count, 'parcela planejada fica', 'parcelas planejadas ficam')} de fora. Uma parcela vazia só conta se for marcada “Não há árvores aqui”.`,
   attentionTitle: 'Árvores a concluir',
   attention: {
     draft: (count) => `${n(count, 'rascunho ainda não tem', 'rascunhos ainda não têm')} diâmetro.`,

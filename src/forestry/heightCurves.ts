@@ -18,7 +18,8 @@ export interface HeightCurve {
 
 /** The curve's metres above breast height. */
 export function curveValue(curve: HeightCurve, dbhCm: number): number {
-  return Math.max(LOWEST_CURVE_VALUE, curve.a + curve.b * Math.log(dbhCm));
+  const value = curve.a + curve.b * Math.log(dbhCm);
+  return value > LOWEST_CURVE_VALUE ? value : LOWEST_CURVE_VALUE;
 }
 
 class LeastSquares {

@@ -44,8 +44,8 @@ function estimateRun(stems: Stems, run: Run, curves: HeightCurves, ratio: number
     if (status[i] !== LIVE || measured[i] === 1) continue;
     const curve = ofSpecies[species[i]!];
     if (!curve) continue;
-    heightM[i] = BREAST_HEIGHT_M + curveValue(curve, dbhCm[i]!) * ratio;
-    if (heightM[i]! > tallest) heightM[i] = tallest;
+    const height = BREAST_HEIGHT_M + curveValue(curve, dbhCm[i]!) * ratio;
+    heightM[i] = height < tallest ? height : tallest;
   }
 }
 

@@ -76,26 +76,45 @@ function tallyRun(
   { groups, tallies, volumePerCylinder, massPerVolume }: Tallying,
 ): void {
   const areaPerSquaredCm = weight * basalArea(1);
-  for (let i = start; i < end; i++) {
+  for (let i = start; i < end;) {
+    // Neighbours in one group are summed in local variables, which cost less than its tally's fields.
     const group = groups[i]!;
+    let live = 0;
+    let dead = 0;
+    let known = 0;
+    let missing = 0;
+    let squares = 0;
+    let heights = 0;
+    let volumes = 0;
+    let mass = 0;
+    for (; i < end && groups[i] === group; i++) {
+      if (status[i] !== LIVE) {
+        if (status[i] === DEAD) dead += 1;
+        continue;
+      }
+      const dbh = dbhCm[i]!;
+      const height = heightM[i]!;
+      const kind = species[i]!;
+      const square = dbh * dbh;
+      const volume = square * height * volumePerCylinder[kind]!;
+      live += 1;
+      known += measured[i]!;
+      if (height === 0) missing += 1;
+      squares += square;
+      heights += height;
+      volumes += volume;
+      mass += volume * massPerVolume[kind]!;
+    }
     if (group < 0) continue;
     const tally = tallies[group]!;
-    if (status[i] !== LIVE) {
-      if (status[i] === DEAD) tally.dead += weight;
-      continue;
-    }
-    const dbh = dbhCm[i]!;
-    const height = heightM[i]!;
-    const kind = species[i]!;
-    const area = areaPerSquaredCm * dbh * dbh;
-    const volume = area * height * volumePerCylinder[kind]!;
-    if (height === 0) tally.missingHeights += 1;
-    else tally.estimatedHeights += 1 - measured[i]!;
-    tally.live += weight;
-    tally.basalArea += area;
-    tally.heights += weight * height;
-    tally.volume += volume;
-    tally.biomass += volume * massPerVolume[kind]!;
+    tally.live += weight * live;
+    tally.dead += weight * dead;
+    tally.missingHeights += missing;
+    tally.estimatedHeights += live - known - missing;
+    tally.basalArea += areaPerSquaredCm * squares;
+    tally.heights += weight * heights;
+    tally.volume += areaPerSquaredCm * volumes;
+    tally.biomass += areaPerSquaredCm * mass;
   }
 }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { unzipSync } from 'fflate';
@@ -17,21 +16,8 @@ import {
   tick,
 } from '../../dev/browser/steps';
 import { photographed } from '../../dev/samples/photographed';
-import { startScratchServer } from '../../dev/server/scratchServer';
 import { expectAccessible } from './support/accessibility';
-import { test as base, expect } from './support/test';
-
-const test = base.extend({
-  site: [
-    async ({ browser: _ }, provide) => {
-      const server = await startScratchServer({ settings: { CODES_PER_IP: '1000' } });
-      await provide(server);
-      await server.remove();
-    },
-    { scope: 'worker' },
-  ],
-  email: ({ site: _ }, provide) => provide(`${randomUUID().slice(0, 8)}@stemtally.test`),
-});
+import { expect, testWithServer as test } from './support/test';
 
 /** A project of 12 trees with two photos, on a device that is signed in. */
 async function startWithProject(page, { inbox }, email) {

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { saveOwnSpecies } from '@/db/ownSpecies';
 import { readProjectData } from '@/db/projectData';
 import { listProjects } from '@/db/projects';
+import { describeAreaClashes } from '@/features/importing/plan/areaClashes';
 import { readAreaList } from '@/features/importing/trees/readAreaList';
 import { computeResults } from '@/forestry/results';
 import { findInconsistency } from '@/model/bundleChecks';
@@ -236,4 +237,25 @@ describe.each(['en', 'es', 'pt'])('our own Trees sheet, written in %s,', (langua
     const { areasHa } = await readAreaList(fileOf(bytes), ['Unit 1', 'Unit 2'], english);
     expect([...areasHa.values()]).toEqual([20, 20]);
   });
+});
+
+test('areas in the file that differ from the project’s are named', async () => {
+  const { db, projectId } = await withProject({}, (builder) => builder.plot(builder.unit()));
+  const csv = 'Stratum,Stratum area (ha),Plot,Plot size (m2),DBH cm\nUnit 1,25,P1,1000,30';
+  const { plan } = await importInto(db, csv, { projectId });
+  expect(describeAreaClashes(plan, english).replaceAll('\u00a0', ' ').split('\n').slice(1)).toEqual(
+    [
+      'Unit 1: 25 ha in the file, 10 ha in the project',
+      'Plot P1: 1,000 m² in the file, 500 m² in the project',
+    ],
+  );
+});
+
+test('a form that was not filled in is no empty plot, and a dead top is no dead tree', async () => {
+  const csv =
+    'Parcela,Árvore,DAP cm,Obs\n1,1,20,morta a ponta\n1,2,22,morta por fogo\n2,1,,\n2,2,,';
+  const { plan, plots, trees } = await importInto(await databaseWith(), csv);
+  expect(valuesOf(trees, 'dead')).toEqual([false, true]);
+  expect(plots[1]).toMatchObject({ isEmpty: false, measuredAt: null });
+  expect(valuesOf(plan.refused, 'row')).toEqual([4, 5]);
 });

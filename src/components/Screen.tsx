@@ -67,7 +67,7 @@ export function Screen({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" tone="muted" numberOfLines={2}>
+            <Text variant="secondary" tone="muted" numberOfLines={3}>
               {subtitle}
             </Text>
           ) : null}

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { useLocale } from '@/core/i18n/useLocale';
-import { space } from '@/core/theme/tokens';
+import { space, typeScale } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/usePalette';
 
 import { Button } from './Button';
@@ -30,7 +30,12 @@ interface TableProps<Row> {
 const FIRST_ROWS = 15;
 const MORE_ROWS = 100;
 const NAME_WIDTH = 112;
-const DIGIT_WIDTH = 8.6;
+const DIGIT_WIDTH = 9.2;
+const NOTE_SCALE = typeScale.caption.fontSize / typeScale.secondary.fontSize;
+
+/** About how many tabular digits a text is wide. */
+const digitsWide = (text: ReactNode): number =>
+  typeof text === 'string' ? text.length - 0.55 * text.replace(/[^\s.,/²³tfil]/g, '').length : 0;
 
 /** Figures in rows. It scrolls sideways where it must, and shows long tables a part at a time. */
 export function Table<Row>({ label, columns, rows, total }: TableProps<Row>): ReactElement {
@@ -42,12 +47,12 @@ export function Table<Row>({ label, columns, rows, total }: TableProps<Row>): Re
 
   const widths = columns.map(({ width, title, cell, note }, index) => {
     if (index === 0) return fontScale * (width ?? NAME_WIDTH);
-    const texts = [...title.split(' '), ...shown.flatMap((row) => [cell(row), note?.(row)])];
     const longest = Math.max(
-      6,
-      ...texts.map((text) => (typeof text === 'string' ? text.length : 0)),
+      5,
+      ...title.split(' ').map(digitsWide),
+      ...shown.flatMap((row) => [digitsWide(cell(row)), NOTE_SCALE * digitsWide(note?.(row))]),
     );
-    return fontScale * (width ?? longest * DIGIT_WIDTH + space.md);
+    return fontScale * (width ?? longest * DIGIT_WIDTH + space.sm);
   });
   const sized = (index: number): ViewStyle => ({
     width: widths[index],

@@ -30,7 +30,6 @@ interface DatabaseOptions {
 // A synced rollback journal survives a flat battery, and works in the browser, which has no WAL.
 // The cache, 64 MB, holds a project of 100,000 trees.
 const SESSION_SETTINGS = `
-  pragma foreign_keys = on;
   pragma journal_mode = truncate;
   pragma synchronous = full;
   pragma temp_store = memory;
@@ -82,6 +81,8 @@ export async function openDatabase(
     const rows = starterProducts.map((product) => ({ ...product, id: newId() }));
     await insertRows(sql, products, rows);
   });
+  // Only now: a migration that rebuilds a table would otherwise delete that table's children.
+  await connection.runScript('pragma foreign_keys = on');
 
   return {
     read,

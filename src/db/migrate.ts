@@ -18,6 +18,8 @@ export async function migrate(connection: SqlConnection): Promise<number> {
   if (version === MIGRATIONS.length) return version;
   try {
     for (const script of MIGRATIONS.slice(version)) await connection.runScript(script);
+    const [broken] = await connection.query('pragma foreign_key_check', []);
+    if (broken) throw new Error(`A row of ${String(broken[0])} lost its parent`);
     await connection.runScript(`pragma user_version = ${MIGRATIONS.length}`);
   } catch (cause) {
     throw new MigrationError(`Upgrade from database version ${version} failed`, { cause });

@@ -165,7 +165,8 @@ test('a missing height withholds volume and leads to the tree', async ({ page })
   await openTab(page, 'Results');
   await expect(text(page, '1 tree needs a height.')).toBeVisible();
   await tap(page, 'Show');
-  await tap(page, /^P1 · Tree 1/);
+  await tap(page, /^Plot P1 · Tree 1/);
+  await expect(field(page, 'Height (m)')).toBeFocused();
   await field(page, 'Height (m)').fill('20');
   await tap(page, 'Back');
   await heading(page, 'Every tree is finished').waitFor();
@@ -229,4 +230,28 @@ test('a form asks before losing what was typed, and US units are remembered', as
   await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
   await answer(page, 'Discard');
   await expect(heading(page, 'No inventories yet')).toBeVisible();
+});
+
+test('a full disk is shown, keeps the tree on screen, and loses nothing', async ({
+  profile,
+  baseURL,
+}) => {
+  const page = await profile.start({ baseURL });
+  await startFirstPlot(page);
+  await recordTree(page, '21', '18');
+  await page.waitForTimeout(500);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+  // An open file keeps the room that it was promised.
+  await page.reload();
+  await field(page, 'DBH (cm)').fill('22');
+  await tap(page, 'Next tree');
+  await expect(page.getByRole('alert')).toContainText('Not saved. The device’s storage is full');
+  await expect(field(page, 'DBH (cm)')).toHaveValue('22');
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await tap(page, 'Next tree');
+  await heading(page, 'Tree 3').waitFor();
+  await page.goto('/');
+  await expect(button(page, /^Test A/)).toContainText('2 trees');
 });

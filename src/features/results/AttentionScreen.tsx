@@ -69,7 +69,7 @@ function AttentionList({ results }: { results: Results }): ReactElement {
             tree={tree}
             species={species}
             project={results.inventory.project}
-            prefix={plot?.code ?? unit.name}
+            prefix={plot ? t.terms.plotNamed(plot.code) : unit.name}
             onPress={() => router.push(`/tree/${tree.id}`)}
           />
         );

@@ -17,6 +17,13 @@ export class EntryCursor {
   constructor(editor: TreeEditor, haptics: Haptics) {
     this.editor = editor;
     this.haptics = haptics;
+    this.startOnTree();
+  }
+
+  /** Whoever comes back to a tree without a height has come to measure it, not to replace its DBH. */
+  startOnTree(): void {
+    const { dbhCm, heightM, draft } = this.editor.store.getState().tree;
+    this.moveTo(dbhCm !== null && heightM === null && !draft?.dbhCm ? 'heightM' : 'dbhCm');
   }
 
   attach(field: TreeField, input: TextInput | null): void {
@@ -25,8 +32,9 @@ export class EntryCursor {
 
   moveTo(field: TreeField): void {
     this.store.setState({ field });
-    if (!this.inputs.get(field)?.isFocused()) hideSystemKeyboard();
-    this.inputs.get(field)?.focus();
+    const input = this.inputs.get(field);
+    if (input && !input.isFocused()) hideSystemKeyboard();
+    input?.focus();
   }
 
   /** A key of the pad; null rubs one character out. The first key replaces an accepted value. */

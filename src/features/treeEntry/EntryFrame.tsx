@@ -75,7 +75,7 @@ export function EntryFrame({
   return (
     <Screen
       title={name}
-      subtitle={dotted(place.plot?.code, place.unit.name)}
+      subtitle={dotted(place.plot && t.terms.plotNamed(place.plot.code), place.unit.name)}
       back={placeHref(place)}
       actions={
         <>

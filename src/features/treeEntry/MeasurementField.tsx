@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { leftForAnotherWindow } from '@/components/fields/focus';
@@ -23,6 +23,7 @@ export function MeasurementField({ field, editor, cursor }: MeasurementFieldProp
   const typing = useStore(store, ({ tree }) => tree.draft?.[field] !== undefined);
   const stored = useStore(store, ({ tree }) => fields.written(tree, field));
   const error = useStore(store, ({ errors }) => errors[field]);
+  const [first] = useState(() => cursor.store.getState().field === field);
   const kept = typing && stored !== null ? t.trees.stillStored(stored) : undefined;
   return (
     <NumberField
@@ -34,7 +35,7 @@ export function MeasurementField({ field, editor, cursor }: MeasurementFieldProp
       value={text}
       error={error && kept ? `${error} ${kept}` : error}
       hint={kept}
-      autoFocus={field === 'dbhCm'}
+      autoFocus={first}
       inputMode="none"
       selectTextOnFocus={!typing && text !== ''}
       blurOnSubmit={false}

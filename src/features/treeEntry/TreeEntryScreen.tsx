@@ -71,7 +71,7 @@ function TreeEntry({ opening, extras }: { opening: Opening; extras: TreeExtras }
       editor.store.subscribe((state, earlier) => {
         if (state.tree.id === earlier.tree.id) return;
         scroller.current?.scrollTo({ y: 0, animated: false });
-        cursor.moveTo('dbhCm');
+        cursor.startOnTree();
       }),
     [editor, cursor],
   );

@@ -120,5 +120,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Playwright reads a fixture's needs from its first parameter's pattern, even an empty one.
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   prettier,
 ]);

@@ -20,6 +20,7 @@ const shared = {
 module.exports = {
   // A screen's first test also compiles the whole app.
   testTimeout: 240_000,
+  maxWorkers: '100%',
   projects: [
     // Plain TypeScript: the engine, repositories, documents and the server.
     {

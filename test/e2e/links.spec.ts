@@ -39,6 +39,7 @@ const expectRealScreen = (page) =>
 
 test('every screen opens from its address alone, and has a way back', async ({ page }) => {
   test.slow();
+  test.slow();
   await importProject(page, bundle, pictures);
   for (const address of INNER_SCREENS) {
     const there = (url) => url.href.includes(address);

@@ -28,7 +28,7 @@ interface PointRowProps {
   labels: [height: string, diameter: string];
 }
 
-/** A height and a diameter, saved as soon as both are there and one is left. */
+/** A height and a diameter. A stored point is saved on leaving either, a new one on leaving its diameter. */
 export function PointRow({ tree, measure, point, labels }: PointRowProps): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
@@ -38,7 +38,7 @@ export function PointRow({ tree, measure, point, labels }: PointRowProps): React
   const diameterInput = useRef<TextInput>(null);
   const [typed, setTyped] = useState<Texts>({});
   const [errors, setErrors] = useState<Texts>({});
-  // Enter moves the focus, whose blur would save the same text a second time.
+  // A blur must not send text again that is on its way, or that has just been refused.
   const sent = useRef<Texts>(null);
   const unsaved = point ? Object.keys(typed).length > 0 : Boolean(typed.height || typed.diameter);
   useLeaveGuard(unsaved);
@@ -54,7 +54,8 @@ export function PointRow({ tree, measure, point, labels }: PointRowProps): React
 
   /** Unless the user `insists`, a new row waits quietly for its other half. */
   const save = (insists: boolean): boolean => {
-    if (!unsaved || sent.current === typed) return true;
+    const refused = errors.height !== undefined;
+    if (!unsaved || (sent.current === typed && !(insists && refused))) return true;
     const height = entries.height.read(textOf('height'), locale);
     const diameter = entries.diameter.read(textOf('diameter'), locale);
     const shown = (key: keyof Texts, error?: string): string | undefined =>
@@ -70,7 +71,7 @@ export function PointRow({ tree, measure, point, labels }: PointRowProps): React
     const ids = { id: point?.id ?? db.newId(), projectId: tree.projectId, treeId: tree.id };
     saveTaperPoint(db, { ...ids, heightM: height.value, diameterCm: diameter.value }).catch(
       (error: unknown) => {
-        setTyped({ ...typed });
+        setTyped((since) => (Object.keys(since).length > 0 ? since : typed));
         setErrors({ height: explainFailure(error, locale) });
       },
     );
@@ -97,7 +98,7 @@ export function PointRow({ tree, measure, point, labels }: PointRowProps): React
         {...field('height')}
         ref={heightInput}
         label={labels[0]}
-        onBlur={onBlur}
+        onBlur={point && onBlur}
         onSubmitEditing={() => diameterInput.current?.focus()}
       />
       <NumberField
